@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+
+const audioFacts = v.object({
+  /** A codec string: `mp4a.40.2` for AAC-LC, `opus`, `pcm-s16`; `unknown` if unrecognised. */
+  codec: v.string(),
+  kbps: v.number(),
+  channels: v.number(),
+  sampleRateHz: v.number(),
+});
+
+/** What a probe learns about a video. Stored in the history. */
+export const videoFacts = v.object({
+  kind: v.literal('video'),
+  /** From the file's content, not its name. */
+  mimeType: v.string(),
+  /** As displayed: after rotation and pixel aspect. */
+  width: v.number(),
+  height: v.number(),
+  durationMs: v.number(),
+  /** Of the video track alone. */
+  sourceBitrateKbps: v.number(),
+  /** Frames divided by duration. */
+  fps: v.number(),
+  /** Frames come at clearly uneven intervals, as in a screen recording. */
+  unevenFrames: v.boolean(),
+  audio: v.nullable(audioFacts),
+  hdr: v.boolean(),
+  hasLocation: v.boolean(),
+  /** ISO 8601. */
+  capturedAt: v.nullable(v.string()),
+});
+
+export type AudioFacts = v.InferOutput<typeof audioFacts>;
+export type VideoFacts = v.InferOutput<typeof videoFacts>;

@@ -1,0 +1,90 @@
+import type { VideoSource } from './model';
+import type { VideoAbilities } from './ports';
+
+export type Picture = { width: number; height: number; fps: number };
+
+/** Short sides, as displayed. */
+const FIRST_ENCODE_NOTCHES = [1080, 720, 480, 360];
+const LAST_RESORT_NOTCH = 240;
+/** Smoothness is given up before the picture goes under this. */
+const SMOOTH_NOTCH = 720;
+/** Just under 50, since a measured "50 fps" is rarely exact. */
+const HIGH_FPS = 49;
+
+/**
+ * A source that has few bits per pixel shows that its content needs few. This share of them is
+ * enough at the same size.
+ */
+const SOURCE_BITS_SHARE = 0.6;
+/** Under these bits per pixel a source is taken for a screen recording. */
+const SCREEN_BITS_PER_PIXEL = { evenFrames: 0.02, unevenFrames: 0.08 };
+/** Text is lost to scaling long before it is lost to a low bitrate. */
+const SCREEN_BITS_SHARE = 0.1;
+
+export const pixelsPerSecond = ({ width, height, fps }: Picture): number => width * height * fps;
+
+export const shortSide = ({ width, height }: { width: number; height: number }): number =>
+  Math.min(width, height);
+
+function scaled(source: VideoSource, notch: number, fps: number): Picture {
+  const scale = Math.min(1, notch / shortSide(source));
+  const even = (side: number) =>
+    Math.max(2, 2 * Math.min(Math.round((side * scale) / 2), Math.floor(side / 2)));
+  return { width: even(source.width), height: even(source.height), fps };
+}
+
+export function largestPicture(
+  source: VideoSource,
+  cap: number | null,
+  abilities: VideoAbilities,
+): Picture {
+  return scaled(source, cap ?? Infinity, abilities.fpsFor(source.fps));
+}
+
+/** `from`, then each cheaper picture in the order in which they are worth trying. */
+function ladder(source: VideoSource, from: Picture, notches: number[], abilities: VideoAbilities) {
+  const lower = notches.filter((notch) => notch < shortSide(from));
+  const smooth = [
+    from,
+    ...lower.filter((notch) => notch >= SMOOTH_NOTCH).map((n) => scaled(source, n, from.fps)),
+  ];
+  let fps = from.fps;
+  while (abilities.lowersFrameRate && fps >= HIGH_FPS) fps /= 2;
+  return [
+    ...smooth,
+    ...(fps < from.fps ? [{ ...from, ...smooth.at(-1), fps }] : []),
+    ...lower.filter((notch) => notch < SMOOTH_NOTCH).map((notch) => scaled(source, notch, fps)),
+  ];
+}
+
+function neededBitsPerPixel(source: VideoSource, abilities: VideoAbilities): number {
+  const own = (source.sourceBitrateKbps * 1000) / pixelsPerSecond(source);
+  const screen = own < SCREEN_BITS_PER_PIXEL[source.unevenFrames ? 'unevenFrames' : 'evenFrames'];
+  return Math.min(
+    abilities.minBitsPerPixel,
+    own * (screen ? SCREEN_BITS_SHARE : SOURCE_BITS_SHARE),
+  );
+}
+
+/** The largest picture within the cap that this bitrate can fill well. */
+export function choosePicture(
+  source: VideoSource,
+  cap: number | null,
+  videoKbps: number,
+  abilities: VideoAbilities,
+): Picture {
+  const largest = largestPicture(source, cap, abilities);
+  const pictures = ladder(source, largest, FIRST_ENCODE_NOTCHES, abilities);
+  const affordable = (videoKbps * 1000) / neededBitsPerPixel(source, abilities);
+  return pictures.find((p) => pixelsPerSecond(p) <= affordable) ?? pictures.at(-1) ?? largest;
+}
+
+/** What a retry may step down to, largest first. */
+export function picturesBelow(
+  source: VideoSource,
+  { width, height, fps }: Picture,
+  abilities: VideoAbilities,
+): Picture[] {
+  const notches = [...FIRST_ENCODE_NOTCHES, LAST_RESORT_NOTCH];
+  return ladder(source, { width, height, fps }, notches, abilities).slice(1);
+}

@@ -1,0 +1,67 @@
+import { Failure } from '@/core/errors';
+import type { FileStore } from '@/core/ports';
+import { extensionOf, idOf, nameOf, type StoredUri } from '@/core/stored-uri';
+import { mimeTypeFor } from '@/utils/mime-types';
+
+import { createStoredFile, nullIfMissing, storeFolder, writeWhole } from './opfs';
+
+/** Picked files are read where they lie, so that a large one opens at once. */
+const picked = new Map<string, File>();
+
+export function holdPicked(uri: StoredUri, file: File): void {
+  picked.set(idOf(uri), file);
+}
+
+async function readStored(id: string): Promise<File | null> {
+  const handle = await (await storeFolder()).getFileHandle(id).catch(nullIfMissing);
+  return handle && handle.getFile().catch(nullIfMissing);
+}
+
+async function find(uri: StoredUri): Promise<File | null> {
+  // An empty stored file is one whose writing never finished.
+  const stored = picked.has(idOf(uri)) ? null : await readStored(idOf(uri));
+  const file = picked.get(idOf(uri)) ?? (stored?.size ? stored : null);
+  return file && new File([file], nameOf(uri), { type: mimeTypeFor(extensionOf(uri)) });
+}
+
+/** The file behind a URI, named and typed. It is a handle: nothing is read into memory. */
+export async function fileAt(uri: StoredUri): Promise<File> {
+  const file = await find(uri);
+  if (!file) throw new Failure('Unsupported', 'This file is no longer here. Choose it again.');
+  return file;
+}
+
+export const files: FileStore = {
+  sizeOf: async (uri) => (await find(uri))?.size ?? null,
+
+  async open(uri) {
+    const file = await find(uri);
+    if (!file) return null;
+    const url = URL.createObjectURL(file);
+    return { url, close: () => URL.revokeObjectURL(url) };
+  },
+
+  async remove(id) {
+    picked.delete(id);
+    await (await storeFolder()).removeEntry(id).catch(nullIfMissing);
+  },
+
+  async list() {
+    const ids = await Array.fromAsync((await storeFolder()).keys());
+    return Promise.all(ids.map(async (id) => ({ id, bytes: (await readStored(id))?.size ?? 0 })));
+  },
+
+  async retain(uri) {
+    const file = picked.get(idOf(uri));
+    if (!file || (await readStored(idOf(uri)))?.size) return;
+    await writeWhole(await createStoredFile(uri), file);
+  },
+
+  // The browser's engines write nowhere but the store.
+  clearScratch: async () => {},
+
+  async freeBytes() {
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};
