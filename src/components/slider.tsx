@@ -1,0 +1,41 @@
+import NativeSlider from '@react-native-community/slider';
+import { Platform, StyleSheet, useColorScheme } from 'react-native';
+
+import { size } from '@/constants/space';
+import { palettes } from '@/constants/palette';
+
+import type { SliderProps } from './slider-props';
+
+export function Slider({
+  label,
+  value,
+  min,
+  max,
+  step,
+  onChange,
+  onRelease,
+  valueText,
+}: SliderProps) {
+  const palette = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return (
+    <NativeSlider
+      role="slider"
+      aria-label={label}
+      accessibilityValue={{ text: valueText ?? String(value) }}
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      tapToSeek
+      onValueChange={onChange}
+      onSlidingComplete={onRelease}
+      minimumTrackTintColor={palette.accent}
+      // Android fades the track's tint and draws no shadow under the thumb.
+      maximumTrackTintColor={Platform.select({ android: palette.quiet, default: palette.track })}
+      thumbTintColor={Platform.select({ android: palette.accent })}
+      style={styles.slider}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: size.touch } });
