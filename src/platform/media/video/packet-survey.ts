@@ -1,0 +1,66 @@
+import { EncodedPacketSink, type InputTrack } from 'mediabunny';
+
+import { MB } from '@/constants/units';
+
+import type { OpenVideo, Playing } from './open-video';
+
+export type Survey = {
+  kbps: number;
+  packetsPerS: number;
+  /** The share of the time that is spent in gaps well over the usual one. */
+  stalledShare: number;
+};
+
+const WINDOWS = 8;
+const WINDOW_S = 1.5;
+/** One dropped frame doubles a gap, and cameras do drop frames; a still screen waits longer. */
+const STALL_GAPS = 2.5;
+
+/** A larger file is sampled, so that it opens as quickly as a small one. */
+export const isSurveyedWhole = ({ durationS, file }: OpenVideo): boolean =>
+  durationS <= WINDOWS * WINDOW_S || (durationS <= 40 && file.size <= 30 * MB);
+
+/** Measures a track from its packets' sizes and times, without decoding any. */
+export async function surveyPackets(
+  video: OpenVideo,
+  { track, spans }: Playing<InputTrack>,
+): Promise<Survey> {
+  const sink = new EncodedPacketSink(track);
+  const options = { metadataOnly: true };
+  const [from, to] = [spans[0]?.from ?? 0, Math.max(...spans.map((span) => span.to))];
+  const windows = isSurveyedWhole(video)
+    ? [{ start: from, end: to }]
+    : Array.from({ length: WINDOWS }, (_, count) => {
+        const start = from + ((to - from) * count) / WINDOWS;
+        return { start, end: Math.min(to, start + WINDOW_S) };
+      });
+
+  const gaps: number[] = [];
+  let bytes = 0;
+  for (const { start, end } of windows) {
+    const times: number[] = [];
+    const first = (await sink.getPacket(start, options)) ?? undefined;
+    let stop = to;
+    for await (const packet of sink.packets(first, undefined, options)) {
+      if (packet.timestamp >= end && times.length) {
+        stop = Math.min(stop, packet.timestamp);
+        // Frames are stored out of order, so earlier ones may still follow.
+        if (packet.timestamp >= end + 0.5) break;
+      } else if (packet.timestamp >= (first?.timestamp ?? start)) {
+        times.push(packet.timestamp);
+        bytes += packet.byteLength;
+      }
+    }
+    times.sort((a, b) => a - b);
+    times.forEach((time, at) => gaps.push((times[at + 1] ?? stop) - time));
+  }
+
+  const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+  const seconds = sum(gaps) || video.durationS;
+  const usual = gaps.sort((a, b) => a - b)[gaps.length >> 1] ?? 0;
+  return {
+    kbps: (bytes * 8) / seconds / 1000,
+    packetsPerS: gaps.length / seconds,
+    stalledShare: sum(gaps.filter((gap) => gap > usual * STALL_GAPS)) / seconds,
+  };
+}
