@@ -6,6 +6,8 @@ const audioFacts = v.object({
   kbps: v.number(),
   channels: v.number(),
   sampleRateHz: v.number(),
+  /** Set by an engine that has asked its decoders and been refused. */
+  undecodable: v.optional(v.boolean()),
 });
 
 /** What a probe learns about a video. Stored in the history. */

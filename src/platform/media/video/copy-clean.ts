@@ -18,13 +18,14 @@ type Lane = { packets: AsyncGenerator<EncodedPacket>; add(packet: EncodedPacket)
 const cannotCopy = () => new Failure('Unsupported', 'This video cannot be copied without loss.');
 
 /** The packets that a track needs to play, on the output's clock. */
-async function* packetsOf({ track, spans: [span, ...more] }: Playing<InputTrack>) {
+export async function* packetsOf({ track, spans: [span, ...more] }: Playing<InputTrack>) {
   // Joining several edits takes an encode.
   if (!span || more.length) throw cannotCopy();
   const sink = new EncodedPacketSink(track);
   const options = { verifyKeyPackets: true };
+  const leadIn = (track.isAudioTrack() && (await track.getPreRollDuration())) || 0;
   const first =
-    (track.isVideoTrack() ? await sink.getKeyPacket(span.from, options) : null) ??
+    (await sink.getKeyPacket(span.from - leadIn, options)) ??
     (await sink.getFirstKeyPacket(options));
   // Frames past the end are kept only if one that plays is stored after them, and so needs them.
   let pastEnd: EncodedPacket[] = [];

@@ -69,11 +69,14 @@ async function playing<Track extends InputTrack>(
   if (!(await packets.getPacket(last.timestamp))) throw refuse('cutShort');
 
   const first = await track.getFirstTimestamp();
+  // WebM often gives no length for a frame, so the last lasts as long as the one before it.
+  const before = last.duration ? null : await packets.getPacket(last.timestamp - 0.002);
+  const end = last.timestamp + (before ? last.timestamp - before.timestamp : last.duration);
   const edits = mp4 ? editedSpans(mp4.index, track.id) : [];
   const spans = (edits.length ? edits : [{ from: 0, to: Infinity, at: 0 }])
     .map(({ from, to, at }) => ({
       from: Math.max(from, first),
-      to: Math.min(to, last.timestamp + last.duration),
+      to: Math.min(to, end),
       at: at + Math.max(0, first - from),
     }))
     .filter(({ from, to }) => to >= from);

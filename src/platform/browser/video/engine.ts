@@ -1,0 +1,73 @@
+import type { VideoEngine } from '@/core/ports';
+import { extensionOf, idOf, type StoredUri } from '@/core/stored-uri';
+
+import { fileAt, files } from '../files';
+import { bridgeTo } from '../worker-bridge';
+import { AUDIO_KBPS } from './settings';
+import type { VideoWorker } from './video.worker';
+
+const REMOVE_RETRY_MS = 10;
+const REMOVE_TRIES = 300;
+
+const startWorker = () => new Worker(new URL('./video.worker', window.location.href));
+// Cancel ends a worker outright, so what can be cancelled has a worker of its own.
+const reader = bridgeTo<VideoWorker>(startWorker);
+const writer = bridgeTo<VideoWorker>(startWorker);
+
+/** Starts the worker that probes, so that it has loaded by the time a picker returns. */
+export function prepareForVideo(): void {
+  reader.warm();
+}
+
+/** A worker that was just ended keeps its lock on the file for a moment. */
+async function removePartial(uri: StoredUri): Promise<void> {
+  for (let tries = 0; tries < REMOVE_TRIES; tries++) {
+    try {
+      return await files.remove(idOf(uri));
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, REMOVE_RETRY_MS));
+    }
+  }
+}
+
+async function writing<Result>(uri: StoredUri, work: Promise<Result>): Promise<Result> {
+  try {
+    return await work;
+  } catch (error) {
+    await removePartial(uri);
+    throw error;
+  }
+}
+
+export const videoEngine: VideoEngine = {
+  videoAbilities: {
+    minBitsPerPixel: 0.07,
+    fpsFor: (sourceFps) => sourceFps,
+    lowersFrameRate: true,
+    audioKbpsFor: ({ undecodable }) => (undecodable ? null : AUDIO_KBPS),
+    workingCopies: 1,
+  },
+
+  async probeVideo({ uri }) {
+    const facts = await reader.call('probe', await fileAt(uri));
+    writer.warm();
+    return facts;
+  },
+
+  async compressVideo(source, attempt, onProgress, signal) {
+    const { outputUri: uri, width, height } = attempt;
+    const input = { file: await fileAt(source.sourceUri), source, attempt, uri };
+    const bytes = await writing(uri, writer.call('compress', input, { signal, onProgress }));
+    return { uri, bytes, width, height };
+  },
+
+  async cleanVideo({ sourceUri, capturedAt, width, height }, uri, signal) {
+    const input = { file: await fileAt(sourceUri), uri, extension: extensionOf(uri), capturedAt };
+    const bytes = await writing(uri, writer.call('clean', input, { signal }));
+    return { uri, bytes, width, height };
+  },
+
+  async writeVideoThumbnail(sourceUri, uri) {
+    await writing(uri, reader.call('thumbnail', { file: await fileAt(sourceUri), uri }));
+  },
+};
