@@ -12,8 +12,9 @@ export type FileStore = {
   open(uri: StoredUri): Promise<OpenFile | null>;
   /** Takes the id of a `StoredUri`. A file that is already gone is no error. */
   remove(id: string): Promise<void>;
-  /** Everything that takes up space in the store, partial files included. */
-  list(): Promise<{ id: string; bytes: number }[]>;
+  /** Of everything in the store, partial files included. */
+  ids(): Promise<string[]>;
+  usedBytes(): Promise<number>;
   /** Makes a picked file outlast this run of the app. */
   retain(uri: StoredUri): Promise<void>;
   /** Deletes what libraries left in their own scratch folders. Called only while nothing runs. */
@@ -77,7 +78,10 @@ export type Gallery = {
   save(uri: StoredUri, albumName: string): Promise<{ assetId: string; inAlbum: boolean }>;
   /** Reads a saved copy back. `unknown` where access does not allow reading. */
   findCopy(assetId: string, uri: StoredUri): Promise<'whole' | 'missing' | 'unknown'>;
-  /** Takes the picker's ids, and asks through the system's confirmation where there is one. */
+  /**
+   * Takes the picker's ids, and asks through the system's confirmation where there is one. Unless
+   * it finds them all, it deletes none.
+   */
   deleteOriginals(assetIds: string[]): Promise<'deleted' | 'refused' | 'not-found'>;
 };
 

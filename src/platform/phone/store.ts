@@ -21,12 +21,15 @@ export function folderFor(id: string): Directory {
 }
 
 /**
- * A stored file lives at `cache/snug/<id>/<name>`, so an output already bears the name that the
- * gallery and the share sheet show. The name is encoded here because Expo's own joining leaves
- * brackets as they are, which Android's `URI.create` throws on.
+ * Expo's own joining leaves too much as it is. Android throws on a bracket in a file URI, and finds
+ * no file type, and so no place in the gallery, for a name with one of `!'*~`.
  */
+const encodeName = (name: string) =>
+  encodeURIComponent(name).replace(/[!'*~]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
+
+/** `cache/snug/<id>/<name>`: an output already bears the name that a gallery or recipient sees. */
 export const fileAt = (uri: StoredUri): File =>
-  new File(folderFor(idOf(uri)).uri + encodeURIComponent(nameOf(uri)));
+  new File(folderFor(idOf(uri)).uri + encodeName(nameOf(uri)));
 
 /** The file behind a URI, which the system may have purged. */
 export function existingFileAt(uri: StoredUri): File {

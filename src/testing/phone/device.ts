@@ -15,6 +15,8 @@ const fresh = (system: PhoneOs, root: string) => ({
   /** The app is killed once the disk has changed this many more times. */
   stepsUntilKill: Infinity,
   openHandles: 0,
+  /** Where each of Android's `content://` URIs leads. */
+  contentPaths: new Map<string, string>(),
   /** What a job costs a phone. A move is free; a copy is of a whole file. */
   costs: { encodes: 0, decodes: 0, copies: 0, bytesRead: 0, bytesWritten: 0 },
 });
@@ -92,6 +94,8 @@ export const uriOf = (target: string) =>
   `file://${target.split(path.sep).map(encodeURIComponent).join('/')}`;
 
 export function pathOf(uri: string) {
+  if (uri.startsWith('content://'))
+    return device.contentPaths.get(uri) ?? folderPath('library', '?');
   if (!uri.startsWith('file:///')) throw new Error(`Not a file URI: ${uri}`);
   if (device.os === 'android' && /[ [\]^|{}]/.test(uri)) {
     throw new Error(`java.lang.IllegalArgumentException: Illegal character in path: ${uri}`);

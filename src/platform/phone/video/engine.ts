@@ -1,0 +1,109 @@
+import type { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { GB } from '@/constants/units';
+import { Failure, isFailure, stopIfAborted } from '@/core/errors';
+import type { VideoEngine } from '@/core/ports';
+import { extensionOf, idOf, type StoredUri } from '@/core/stored-uri';
+import { bytesAt } from '@/core/video-plan';
+
+import type { WritableBytes } from '../../media/bytes';
+import {
+  deleteIfPresent,
+  existingFileAt,
+  failureFor,
+  folderFor,
+  prepare,
+  withBytes,
+} from '../store';
+import { videoAbilities } from './abilities';
+import { finishOutput } from './finish-output';
+import { encodeNatively } from './native-encoder';
+import { writeThumbnail } from './thumbnail';
+
+const loadContainer = () => import('./container');
+
+const IOS_READS = ['video/mp4', 'video/quicktime'];
+/** The library's Android muxer writes 32-bit offsets, which end at 4.29 GB. */
+const ANDROID_MAX_BYTES = 4 * GB;
+const MAX_BUSY_MS = 50;
+
+/** Leaves nothing at `uri` unless the task succeeds. */
+async function writing<T>(uri: StoredUri, task: (target: File) => Promise<T>): Promise<T> {
+  try {
+    return await task(prepare(uri));
+  } catch (error) {
+    const failure = failureFor(error);
+    deleteIfPresent(folderFor(idOf(uri)));
+    throw failure;
+  }
+}
+
+/** File handles are synchronous, so without pauses a long copy would freeze Cancel too. */
+function withPauses(file: WritableBytes): Omit<WritableBytes, 'size'> {
+  let busySince = Date.now();
+  return {
+    read: file.read,
+    async write(position, bytes) {
+      await file.write(position, bytes);
+      if (Date.now() - busySince < MAX_BUSY_MS) return;
+      await new Promise((resolve) => setTimeout(resolve));
+      busySince = Date.now();
+    },
+  };
+}
+
+function refuseIfTooLarge(bytes: number): void {
+  if (Platform.OS !== 'android' || bytes <= ANDROID_MAX_BYTES) return;
+  throw new Failure('Unsupported', 'This phone cannot write a video over 4 GB. Aim for less.');
+}
+
+export const videoEngine: VideoEngine = {
+  videoAbilities,
+
+  async probeVideo({ uri, reported }) {
+    const { readFacts } = await loadContainer();
+    const facts = await withBytes(existingFileAt(uri), (file) => readFacts(file, reported)).catch(
+      (error) => Promise.reject(failureFor(error)),
+    );
+    if (Platform.OS === 'ios' && !IOS_READS.includes(facts.mimeType)) {
+      throw new Failure(
+        'Unsupported',
+        'This phone reads only MP4 and MOV videos, not this format.',
+      );
+    }
+    return facts;
+  },
+
+  compressVideo: (source, attempt, onProgress, signal) =>
+    writing(attempt.outputUri, async (target) => {
+      const input = existingFileAt(source.sourceUri);
+      refuseIfTooLarge(bytesAt(attempt.videoKbps + attempt.audioKbps, source.durationMs));
+      await encodeNatively({ source: input, target, attempt, onProgress, signal }).catch(
+        async (error) => {
+          if (!isFailure(error, 'Unsupported')) throw error;
+          const { undecodable } = await loadContainer();
+          throw await withBytes(input, (file) => undecodable(file, error.cause));
+        },
+      );
+      refuseIfTooLarge(target.size);
+      const sides = await withBytes(target, (file) => finishOutput(file, source, attempt, signal));
+      stopIfAborted(signal);
+      // The library reports no end.
+      onProgress(1);
+      return { uri: attempt.outputUri, bytes: target.size, ...sides };
+    }),
+
+  cleanVideo: ({ sourceUri, capturedAt, width, height }, uri, signal) =>
+    writing(uri, async (target) => {
+      const { copyClean } = await loadContainer();
+      const options = { extension: extensionOf(uri), capturedAt, signal };
+      const bytes = await withBytes(existingFileAt(sourceUri), (from) =>
+        withBytes(target, (to) => copyClean(from, withPauses(to), options)),
+      );
+      return { uri, bytes, width, height };
+    }),
+
+  writeVideoThumbnail: (uri, outputUri) =>
+    writing(outputUri, (target) => writeThumbnail(existingFileAt(uri), target)),
+};
