@@ -29,7 +29,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', '.cache', 'ios', 'android', 'test-results'] },
+  { ignores: ['dist', '.expo', '.cache', 'ios', 'android', 'test-results', 'bench/node_modules'] },
   expo,
   prettier,
   { files: ['*.js', 'plugins/**'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -6,6 +6,8 @@ const shared = {
   scrim: 'rgba(0,0,0,0.62)',
   onScrim: '#FFFFFF',
   thumb: '#FFFFFF',
+  /** The track of a switch that is off. */
+  off: '#8E8E93',
 };
 
 const light = {

@@ -98,3 +98,6 @@ export const neutralChoices: Omit<Choices, 'mode'> = {
   keepAudio: true,
   outputFormat: 'jpeg',
 };
+
+export const photosOf = <Each extends Source>(sources: Each[]) =>
+  sources.filter((source): source is Extract<Each, PhotoSource> => source.kind === 'photo');

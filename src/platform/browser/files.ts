@@ -8,6 +8,9 @@ import { createStoredFile, nullIfMissing, storeFolder, writeWhole } from './opfs
 /** Picked files are read where they lie, so that a large one opens at once. */
 const picked = new Map<string, File>();
 
+/** Picked files that are being, or have been, copied into the store. */
+const copies = new Map<string, { controller: AbortController; done: Promise<void> }>();
+
 export function holdPicked(uri: StoredUri, file: File): void {
   picked.set(idOf(uri), file);
 }
@@ -43,18 +46,31 @@ export const files: FileStore = {
 
   async remove(id) {
     picked.delete(id);
+    const copy = copies.get(id);
+    copy?.controller.abort();
+    await copy?.done;
+    copies.delete(id);
     await (await storeFolder()).removeEntry(id).catch(nullIfMissing);
   },
 
-  async list() {
-    const ids = await Array.fromAsync((await storeFolder()).keys());
-    return Promise.all(ids.map(async (id) => ({ id, bytes: (await readStored(id))?.size ?? 0 })));
+  ids: async () => Array.fromAsync((await storeFolder()).keys()),
+
+  async usedBytes() {
+    const stored = await Promise.all((await files.ids()).map(readStored));
+    return stored.reduce((sum, file) => sum + (file?.size ?? 0), 0);
   },
 
   async retain(uri) {
-    const file = picked.get(idOf(uri));
-    if (!file || (await readStored(idOf(uri)))?.size) return;
-    await writeWhole(await createStoredFile(uri), file);
+    const id = idOf(uri);
+    const file = picked.get(id);
+    if (!file || copies.has(id)) return;
+    const controller = new AbortController();
+    const done = createStoredFile(uri)
+      .then((handle) => writeWhole(handle, file, controller.signal))
+      // Without the copy, the picked file still serves until the page is closed.
+      .catch(async () => (await storeFolder()).removeEntry(id).catch(() => {}));
+    copies.set(id, { controller, done });
+    await done;
   },
 
   // The browser's engines write nowhere but the store.

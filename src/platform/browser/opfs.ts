@@ -26,6 +26,10 @@ export function asFailure(error: unknown, message?: string): Failure {
 }
 
 /** Replaces the file's content in one step: the browser swaps it in on close. */
-export async function writeWhole(handle: FileSystemFileHandle, content: Blob): Promise<void> {
-  await content.stream().pipeTo(await handle.createWritable());
+export async function writeWhole(
+  handle: FileSystemFileHandle,
+  content: Blob,
+  signal?: AbortSignal,
+): Promise<void> {
+  await content.stream().pipeTo(await handle.createWritable(), { signal });
 }
