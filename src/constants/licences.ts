@@ -9,6 +9,7 @@ export const licences: { name: string; licence: string }[] = [
   { name: '@react-native-async-storage/async-storage', licence: 'MIT' },
   { name: '@react-native-community/slider', licence: 'MIT' },
   { name: 'client-zip', licence: 'MIT' },
+  { name: 'crc-32', licence: 'Apache-2.0' },
   { name: 'exifreader', licence: 'MPL-2.0' },
   { name: 'expo', licence: 'MIT' },
   { name: 'expo-asset', licence: 'MIT' },
