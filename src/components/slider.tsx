@@ -1,8 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
-import { Platform, StyleSheet, useColorScheme } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { size } from '@/constants/space';
-import { palettes } from '@/constants/palette';
+import { usePalette } from '@/hooks/use-palette';
 
 import type { SliderProps } from './slider-props';
 
@@ -16,7 +16,7 @@ export function Slider({
   onRelease,
   valueText,
 }: SliderProps) {
-  const palette = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const palette = usePalette();
   return (
     <NativeSlider
       role="slider"

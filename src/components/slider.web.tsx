@@ -1,8 +1,8 @@
 import type { CSSProperties, SyntheticEvent } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, size } from '@/constants/space';
-import { palettes } from '@/constants/palette';
+import { usePalette } from '@/hooks/use-palette';
 
 import type { SliderProps } from './slider-props';
 
@@ -22,7 +22,7 @@ export function Slider({
   onRelease,
   valueText,
 }: SliderProps) {
-  const palette = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const palette = usePalette();
   const filled = `${((value - min) / (max - min)) * 100}%` as const;
   const release = (event: SyntheticEvent<HTMLInputElement>) => onRelease?.(valueOf(event));
   return (
