@@ -4,8 +4,8 @@ import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
-import type { MediaKind } from '../../src/core/model';
-import { listStoredFiles, readHistory } from './storage';
+import type { MediaKind, Output } from '../../src/core/model';
+import { downloadStored, listStoredFiles, readHistory } from './storage';
 
 const BADGE = /Target met|Closest reachable|Already optimised|Already fits|Compressed/;
 const JOB_TIMEOUT_MS = 600_000;
@@ -104,12 +104,12 @@ export class Driver {
 
   /** Saves one item of Result. The path ends in the name that the browser was given. */
   save(index = 0): Promise<string> {
-    return this.download(this.button('Save', this.shown('result-item').nth(index)));
+    return this.download(() => this.button('Save', this.shown('result-item').nth(index)).click());
   }
 
   /** Saves a batch and unpacks the zip. The paths end in the names inside it, in their order. */
   async saveAll(): Promise<string[]> {
-    const zip = await this.download(this.button('Save all'));
+    const zip = await this.download(() => this.button('Save all').click());
     return Object.entries(unzipSync(readFileSync(zip))).map(([name, content]) => {
       if (name !== path.basename(name)) throw new Error(`The zip holds a path: ${name}`);
       const file = this.newPath(name);
@@ -126,8 +126,20 @@ export class Driver {
     return readHistory(this.page);
   }
 
-  private async download(button: Locator): Promise<string> {
-    const [download] = await Promise.all([this.page.waitForEvent('download'), button.click()]);
+  /** The records of the newest job's outputs, in the order of its items. */
+  async latestOutputs(): Promise<Output[]> {
+    const { jobs, outputs } = await this.history();
+    const [latest] = jobs.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+    return latest?.itemIds.flatMap((id) => outputs.filter(({ itemId }) => itemId === id)) ?? [];
+  }
+
+  /** Fetches a file from the app's store, for those that can be shared but not saved. */
+  copyOut(storedUri: string): Promise<string> {
+    return this.download(() => downloadStored(this.page, storedUri));
+  }
+
+  private async download(start: () => Promise<void>): Promise<string> {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), start()]);
     const file = this.newPath(download.suggestedFilename());
     await download.saveAs(file);
     return file;

@@ -5,7 +5,7 @@ export type Stream = {
   index: number;
   codec_type: string;
   codec_name?: string;
-  codec_tag_string?: string;
+  profile?: string;
   width: number;
   height: number;
   pix_fmt?: string;

@@ -45,3 +45,11 @@ export function writeHistory(page: Page, history: History | string): Promise<voi
     typeof history === 'string' ? history : JSON.stringify(history),
   );
 }
+
+export function downloadStored(page: Page, storedUri: string): Promise<void> {
+  return page.evaluate(async ([id, name]) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('files');
+    const href = URL.createObjectURL(await (await folder.getFileHandle(id!)).getFile());
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+  }, storedUri.split('/'));
+}
