@@ -48,7 +48,10 @@ export async function shrinkPhoto(
   onAttempt?: (attempts: number) => void,
 ): Promise<ShrunkPhoto> {
   const { compressor, signal } = context;
-  const format = formatFor(source, choices, compressor.photoAbilities);
+  const isOpaque =
+    source.hasAlpha && (await compressor.hasTransparency?.(source, signal)) === false;
+  const seen = isOpaque ? { ...source, hasAlpha: false } : source;
+  const format = formatFor(seen, choices, compressor.photoAbilities);
   const fullEdgePx = longEdgeOf(source);
   let attempts = 0;
   let best: Encoded | undefined;

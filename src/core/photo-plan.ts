@@ -75,6 +75,7 @@ export function photoNotices(
 ): string[] {
   const format = (source: PhotoSource) => formatFor(source, choices, abilities);
   const keepsFormat = choices.outputFormat === 'original';
+  const keepsPng = (source: PhotoSource) => keepsFormat && ownFormat(source, abilities) === 'png';
   const changes: [applies: (source: PhotoSource) => boolean, outcome: string][] = [
     [(source) => source.animated, 'will become a still picture instead of an animation'],
     [(source) => source.hasMotion, 'will lose the short video of a motion photo'],
@@ -84,16 +85,15 @@ export function photoNotices(
       'will get white behind any transparent parts',
     ],
     [
-      (source) =>
-        format(source) === 'png' && !(keepsFormat && ownFormat(source, abilities) === 'png'),
-      'will be saved as PNG, so that transparent parts stay clear',
+      (source) => format(source) === 'png' && !keepsPng(source),
+      'will be saved as PNG where that is needed to keep transparent parts clear',
     ],
     [
       (source) => keepsFormat && format(source) === 'jpeg' && !ownFormat(source, abilities),
       'will become JPEG, since Snug cannot write the original format',
     ],
     [
-      (source) => choices.mode === 'quality' && format(source) === 'png',
+      (source) => choices.mode === 'quality' && keepsPng(source),
       'can only shrink through a smaller long edge, since PNG has no quality setting',
     ],
   ];

@@ -10,6 +10,8 @@ const WELL_USED = 0.9;
 /** A photo this far under its share had no use for more. */
 const SATISFIED = 0.85;
 const MAX_CORRECTIONS = 2;
+/** Decoded, this is 400 MB: four 24 MP photos, or two of 50 MP. */
+const MAX_PIXELS_AT_ONCE = 102_000_000;
 
 type Entry = { source: PhotoSource; index: number; shareBytes: number; result: Shrunk };
 
@@ -52,6 +54,9 @@ export async function shrinkPhotos(
   onProgress: (index: number, fraction: number) => void,
 ): Promise<Shrunk[]> {
   const { compressor, signal } = context;
+  const mostPixels = Math.max(...sources.map(({ width, height }) => width * height));
+  const affordable = Math.max(1, Math.floor(MAX_PIXELS_AT_ONCE / mostPixels));
+  const lanes = Math.min(compressor.photoAbilities.parallel, affordable);
 
   async function shrink({ source, index }: Entry, targetBytes: number | null, isRedo: boolean) {
     // How many attempts a search needs is not known, so each one covers half of what is left.
@@ -72,7 +77,7 @@ export async function shrinkPhotos(
   async function pass(batch: Entry[], totalBytes: number | null) {
     const sharers = batch.map(({ source }) => source);
     const claimFor = totalBytes === null ? null : shareOut(sharers, totalBytes);
-    await inLanes(batch, compressor.photoAbilities.parallel, async (entry) => {
+    await inLanes(batch, lanes, async (entry) => {
       const claim = claimFor?.(entry.source);
       const earlier = entry.result.outcome === 'failed' ? null : entry.result.file;
       const result = await shrink(entry, claim?.shareBytes ?? targetOf(choices), earlier !== null);

@@ -31,6 +31,11 @@ export type PhotoEngine = {
   probePhoto(file: Pick<PickedFile, 'uri' | 'reported'>): Promise<PhotoFacts>;
   /** Writes the photo upright, with its capture date and no other metadata. */
   compressPhoto(source: PhotoSource, attempt: PhotoAttempt, signal: AbortSignal): Promise<Encoded>;
+  /**
+   * Whether any pixel is see-through: screenshots often have an alpha channel that they do not use.
+   * Only an engine that cannot put white behind transparency needs it.
+   */
+  hasTransparency?(source: PhotoSource, signal: AbortSignal): Promise<boolean>;
   /** Frees the decoded photo that `compressPhoto` holds between attempts. */
   releasePhoto(source: PhotoSource): void;
   /** Copies the photo without loss and without location. */

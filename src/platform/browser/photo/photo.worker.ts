@@ -1,0 +1,70 @@
+import { longEdgeOf, sidesWithin } from '@/core/photo-plan';
+import type { PhotoAttempt } from '@/core/ports';
+
+import { readPhotoFacts, withMetadataOnly } from '../../media/photo/photo-file';
+import { serve } from '../worker-server';
+import { decode, type Decoded, type PhotoInput } from './decode';
+import { draw, encode, free } from './draw';
+
+const THUMBNAIL = { longEdgePx: 320, quality: 75 };
+
+/** The photo that this worker is compressing, and its last drawing, which the next quality reuses. */
+let held: { decoded: Decoded; canvas?: OffscreenCanvas; canvasKey?: string } | undefined;
+
+const bytesIn = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+
+function release() {
+  held?.decoded.image.close();
+  free(held?.canvas);
+  held = undefined;
+}
+
+async function thumbnailOf(picture: Parameters<typeof draw>[0], sides: PhotoInput['facts']) {
+  const canvas = draw(picture, { ...sidesWithin(sides, THUMBNAIL.longEdgePx), format: 'jpeg' });
+  return encode(canvas, 'jpeg', THUMBNAIL.quality);
+}
+
+/** The page sends one call at a time, and `release` before it moves on to another photo. */
+const api = {
+  release,
+
+  probe: (file: File) =>
+    readPhotoFacts({ size: file.size, read: (start, end) => bytesIn(file.slice(start, end)) }),
+
+  clean: async ({ file, facts }: PhotoInput) => withMetadataOnly(await bytesIn(file), facts),
+
+  async compress(input: PhotoInput & { attempt: PhotoAttempt }) {
+    const { attempt, facts } = input;
+    if (!held || held.decoded.longEdgePx < longEdgeOf(attempt)) {
+      release();
+      held = { decoded: await decode(input, longEdgeOf(attempt)) };
+    }
+    const canvasKey = `${attempt.width} ${attempt.height} ${attempt.format}`;
+    if (!held.canvas || held.canvasKey !== canvasKey) {
+      free(held.canvas);
+      held = { decoded: held.decoded, canvas: draw(held.decoded, attempt), canvasKey };
+    }
+    const blob = await encode(held.canvas!, attempt.format, attempt.quality);
+    return withMetadataOnly(await bytesIn(blob), { capturedAt: facts.capturedAt });
+  },
+
+  /** A thumbnail from the photo in hand, which costs next to nothing. */
+  heldThumbnail: (facts: PhotoInput['facts']) => held && thumbnailOf(held.decoded, facts),
+
+  async thumbnail(input: PhotoInput) {
+    const decoded = await decode(input, Math.min(THUMBNAIL.longEdgePx, longEdgeOf(input.facts)));
+    return thumbnailOf(decoded, input.facts).finally(() => decoded.image.close());
+  },
+
+  /** Every pixel, upright, in a format that every browser draws. */
+  async open(input: PhotoInput) {
+    const decoded = await decode(input, longEdgeOf(input.facts));
+    const canvas = draw(decoded, { ...input.facts, format: 'png' });
+    decoded.image.close();
+    return encode(canvas, 'png').finally(() => free(canvas));
+  },
+};
+
+export type PhotoWorkerApi = typeof api;
+
+serve(api);

@@ -1,0 +1,67 @@
+import type { StoredUri } from '@/core/stored-uri';
+
+import { createQueue } from '../../media/photo/queue';
+import { bridgeTo } from '../worker-bridge';
+import type { PhotoWorkerApi } from './photo.worker';
+
+/** Two at least, so that thumbnails have a worker while an estimate holds another. */
+export const POOL_SIZE = Math.min(4, Math.max(2, navigator.hardwareConcurrency));
+/** A worker that has decoded HEIC keeps that memory until it ends. */
+const IDLE_MS = 30_000;
+
+const startWorker = () => new Worker(new URL('./photo.worker', window.location.href));
+
+export type Call = ReturnType<typeof bridgeTo<PhotoWorkerApi>>['call'];
+
+function createSlot() {
+  const bridge = bridgeTo<PhotoWorkerApi>(startWorker);
+  const enqueue = createQueue();
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const slot = {
+    /** The photo that the worker keeps decoded. */
+    holds: null as StoredUri | null,
+    usedAt: 0,
+    load: 0,
+    run<T>(task: (call: Call) => Promise<T>, signal?: AbortSignal): Promise<T> {
+      clearTimeout(idleTimer);
+      slot.load++;
+      const result = enqueue(() => task(bridge.call), signal);
+      void enqueue(() => {
+        if (--slot.load === 0 && !slot.holds) idleTimer = setTimeout(bridge.stop, IDLE_MS);
+      });
+      return result;
+    },
+  };
+  return slot;
+}
+
+export type Slot = ReturnType<typeof createSlot>;
+
+const slots = Array.from({ length: POOL_SIZE }, createSlot);
+
+const first = (candidates: Slot[], rank: (slot: Slot) => number) =>
+  candidates.toSorted((a, b) => rank(a) - rank(b))[0];
+
+export const leastBusySlot = (): Slot => first(slots, ({ load }) => load)!;
+
+/** A worker that has nothing to do and no photo in hand. A running job leaves none. */
+export const spareSlot = (): Slot | undefined => slots.find(({ holds, load }) => !holds && !load);
+
+export const slotHolding = (uri: StoredUri): Slot | undefined =>
+  slots.find(({ holds }) => holds === uri);
+
+export function releaseSlot(slot: Slot): void {
+  slot.holds = null;
+  // It only fails when the worker has ended, which frees the photo too.
+  slot.run((call) => call('release', undefined)).catch(() => {});
+}
+
+/** The worker that has this photo in hand, or else the one that can best take it. */
+export function slotFor(uri: StoredUri): Slot {
+  const free = slots.filter(({ holds }) => !holds);
+  const slot =
+    slotHolding(uri) ?? first(free, ({ load }) => load) ?? first(slots, ({ usedAt }) => usedAt)!;
+  if (slot.holds && slot.holds !== uri) releaseSlot(slot);
+  return Object.assign(slot, { holds: uri, usedAt: performance.now() });
+}
