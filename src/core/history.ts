@@ -62,6 +62,14 @@ export function serialiseHistory(history: History): string {
 export const findRecord = (history: History, jobId: string): JobRecord | undefined =>
   history.find((record) => record.job.id === jobId);
 
+export const findEntry = (history: History, itemId: string): Entry | undefined =>
+  history
+    .find(({ job: { itemIds } }) => itemIds.includes(itemId))
+    ?.entries.find(({ item }) => item.id === itemId);
+
+export const hasResult = ({ job: { status } }: JobRecord): boolean =>
+  status === 'done' || status === 'failed';
+
 /** Replaces the job's record, or adds it as the newest. */
 export function withRecord(history: History, record: JobRecord): History {
   return findRecord(history, record.job.id)

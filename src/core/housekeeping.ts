@@ -1,5 +1,6 @@
 import { MB } from '@/constants/units';
 
+import { Failure } from './errors';
 import type { JobRecord } from './history';
 import type { HistoryKeeper } from './history-keeper';
 import type { SourceFile } from './model';
@@ -84,7 +85,12 @@ export function createHousekeeping(services: Services, state: StateStore, keeper
     const writing = keeper.update((history) => history.filter(({ job }) => !endedIds.has(job.id)));
     await release(ended.flatMap(recordFileIds));
     // On a full disk the write can succeed only now that the files are gone.
-    if (!(await writing) && !(await keeper.sync())) return;
+    if (!(await writing) && !(await keeper.sync())) {
+      throw new Failure(
+        'Unsupported',
+        'The history could not be cleared. Restart Snug and try again.',
+      );
+    }
     await historyFile.deleteSetAside();
     state.setState({ historySetAside: false });
     if (state.getState().run?.status !== 'running' && (await lifecycle.isAlone())) await sweep();

@@ -4,6 +4,7 @@ import { Failure, reasonFor, stopIfAborted } from './errors';
 import { withoutJob, withRecord, type JobRecord } from './history';
 import type { HistoryKeeper } from './history-keeper';
 import { recordFileIds, type Housekeeping } from './housekeeping';
+import { createProgressReporter } from './job-progress';
 import { cancelledRecord, endedRecord, failedRecord, newRecord } from './job-records';
 import { photosOf, type Choices, type MediaItem, type Source } from './model';
 import { photoSpaceBytes } from './photo-plan';
@@ -11,7 +12,7 @@ import type { Services } from './ports';
 import type { ShrinkContext, Shrunk } from './shrink';
 import { shrinkPhotos } from './shrink-photos';
 import { shrinkVideo } from './shrink-video';
-import type { Draft, Run, StateStore } from './state';
+import type { Draft, StateStore } from './state';
 import { checkStorage, neededBytes } from './storage-check';
 import { planVideo } from './video-plan';
 import { openWorkspace } from './workspace';
@@ -28,20 +29,6 @@ export function createJobRunner(
 ) {
   let controller: AbortController | null = null;
 
-  const updateRun = (change: (run: Run) => Partial<Run>) =>
-    state.setState(({ run }) => ({ run: run && { ...run, ...change(run) } }));
-
-  function report(index: number, exact: number, attempt = 1) {
-    // Whole percentages, so that an engine that reports every frame redraws nothing more.
-    const fraction = Math.floor(Math.min(1, exact) * 100) / 100;
-    const current = state.getState().run;
-    if (current?.fractions[index] === fraction && current.attempt === attempt) return;
-    updateRun((run) => ({
-      fractions: run.fractions.map((old, at) => (at === index ? fraction : old)),
-      ...(attempt !== run.attempt && { attempt, attemptStartedAtMs: Date.now() }),
-    }));
-  }
-
   async function requireStorage(sources: Source[], choices: Choices) {
     const [first] = sources;
     const { videoAbilities } = services.compressor;
@@ -56,6 +43,7 @@ export function createJobRunner(
   }
 
   async function shrink({ entries, settings }: JobRecord, context: ShrinkContext) {
+    const report = createProgressReporter(state);
     const items = entries.map(({ item }) => item);
     const [first] = items;
     if (first?.kind === 'video') {
@@ -77,7 +65,7 @@ export function createJobRunner(
         : (results[photos.findIndex(({ id }) => id === item.id)] as Shrunk);
   }
 
-  async function run(record: JobRecord, own: AbortController, replacesJobId?: string) {
+  async function work(record: JobRecord, own: AbortController, replacesJobId?: string) {
     const items = record.entries.map(({ item }) => item);
     const workspace = openWorkspace(services, items, state.getState().limits, own.signal);
     let interrupted = false;
@@ -112,7 +100,7 @@ export function createJobRunner(
     );
     if (status === 'cancelled') await housekeeping.release([...kept]);
     controller = null;
-    updateRun(() => ({ status }));
+    state.setState(({ run }) => ({ run: run && { ...run, status } }));
     // Without the copies only Compare is lost, and it says so.
     if (status !== 'cancelled') await housekeeping.keepSources(items).catch(() => {});
     return ended;
@@ -139,10 +127,10 @@ export function createJobRunner(
         sources: draft.sources,
         fractions: draft.sources.map((source) => (source.kind === 'unreadable' ? 1 : 0)),
         attempt: 1,
-        attemptStartedAtMs: Date.now(),
+        remainingMs: null,
       },
     });
-    return { ended: run(record, own, replacesJobId) };
+    return { ended: work(record, own, replacesJobId) };
   }
 
   return { start, cancel: () => controller?.abort() };

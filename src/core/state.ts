@@ -16,9 +16,10 @@ export type Run = {
   sources: Source[];
   /** 0 to 1 for each source. */
   fractions: number[];
-  /** Which encode of a video this is, from 1, and when it began. */
+  /** Which encode of a video this is, from 1. */
   attempt: number;
-  attemptStartedAtMs: number;
+  /** Null until the pace is known. */
+  remainingMs: number | null;
 };
 
 export type SnugState = {
@@ -49,3 +50,6 @@ export const createState = (): StateStore =>
     draft: null,
     run: null,
   }));
+
+export const overallFraction = (fractions: number[]): number =>
+  fractions.reduce((sum, fraction) => sum + fraction, 0) / fractions.length;

@@ -41,3 +41,23 @@ export function percentSaved(beforeBytes: number, afterBytes: number): number {
 
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "Today", "Yesterday", "2 Jan", "2 Jan 2025". */
+export function formatDay(date: Date, now = new Date()): string {
+  const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
+  if (date.toDateString() === now.toDateString()) return 'Today';
+  if (date.toDateString() === yesterday.toDateString()) return 'Yesterday';
+  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+  return date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year });
+}
+
+/** Coarse on purpose: a finer figure would only flicker. */
+export function formatTimeLeft(ms: number): string {
+  if (ms < 5_000) return 'A few seconds left.';
+  if (ms <= 55_000) return `About ${Math.ceil(ms / 5_000) * 5} seconds left.`;
+  return `About ${countOf(Math.round(ms / 60_000), 'minute')} left.`;
+}
+
+/** "a, b and c". */
+export const formatList = (words: string[]): string =>
+  [words.slice(0, -1).join(', '), ...words.slice(-1)].filter(Boolean).join(' and ');
