@@ -10,7 +10,8 @@ const phone = (os) => ({
   setupFilesAfterEnv: ['<rootDir>/src/testing/phone/jest-setup.ts'],
   moduleNameMapper: {
     ...alias,
-    '^lucide-react-native/icons/(.*)$': 'lucide-react-native/dist/cjs/icons/$1.js',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|sonner-native))',
