@@ -109,7 +109,9 @@ describe('playback', () => {
 
   test('after the end, Play starts over', () => {
     const { before, after, playback } = setUp();
+    playback.play();
     playback.end();
+    expect(after.seconds).toBeCloseTo(60, 1);
     playback.play();
     expect([before.seconds, after.seconds]).toEqual([minute.snap(0), minute.snap(0)]);
   });

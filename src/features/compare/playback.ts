@@ -10,6 +10,8 @@ const IN_STEP_S = 0.012;
 /** Past this, the one ahead waits. With one tick added, it stays under 100 ms. */
 const WAIT_S = 0.065;
 const RATE_NUDGE = 0.1;
+/** The two files can differ in length by a few frames, so this near counts as the end. */
+const END_S = 0.25;
 /** A player that stays stopped this long was paused by the system: a call, the background. */
 const STOPPED_TICKS = 20;
 
@@ -71,9 +73,11 @@ export function createPlayback(timeline: Timeline) {
 
   const pause = () => stopAt(players.get('after')?.time() ?? store.getState().seconds);
 
+  const isAtEnd = () => store.getState().seconds > timeline.snap(Infinity) - END_S;
+
   function play() {
     if (store.getState().playing) return;
-    if (store.getState().seconds === timeline.snap(Infinity)) stopAt(0);
+    if (isAtEnd()) stopAt(0);
     store.setState({ playing: true });
     stoppedTicks = 0;
     timer = setInterval(tick, TICK_MS);
@@ -86,7 +90,11 @@ export function createPlayback(timeline: Timeline) {
     store,
     play,
     pause,
-    end: () => stopAt(Infinity),
+
+    /** Players also report an end when a seek lands there. */
+    end() {
+      if (store.getState().playing) stopAt(Infinity);
+    },
 
     scrub(seconds: number) {
       playsAfterScrub ||= store.getState().playing;
@@ -94,7 +102,7 @@ export function createPlayback(timeline: Timeline) {
     },
 
     endScrub() {
-      if (playsAfterScrub && store.getState().seconds < timeline.snap(Infinity)) play();
+      if (playsAfterScrub && !isAtEnd()) play();
       playsAfterScrub = false;
     },
 
