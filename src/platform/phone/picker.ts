@@ -9,13 +9,15 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { isFailure, type Failure } from '@/core/errors';
 import type { MediaKind } from '@/core/model';
 import type { PickedFile, Picker } from '@/core/ports';
 import { extensionOf, idOf, sourceUriFor, type StoredUri } from '@/core/stored-uri';
 import { extensionFor } from '@/utils/mime-types';
 
-import { clearLibraryFolder } from './scratch';
+import { libraryFolder } from './scratch';
 import { deleteIfPresent, failureFor, fileAt, folderFor, prepare } from './store';
+import { videoEngine } from './video/engine';
 
 /** With these, the picker hands over the original bytes and converts nothing. */
 const untouched = {
@@ -29,9 +31,8 @@ const untouched = {
 /** One item that cannot be fetched or read fails the whole pick, without saying which. */
 function whyNotOpened(kind: MediaKind): string {
   const cloud = Platform.OS === 'ios' ? 'iCloud' : 'the cloud';
-  return kind === 'video'
-    ? `This video could not be opened. It may be damaged, have no picture, or be in ${cloud} while you are offline.`
-    : `One of these photos could not be opened. It may be damaged, or in ${cloud} while you are offline.`;
+  const what = kind === 'video' ? 'This video' : 'One of these photos';
+  return `${what} could not be opened. It may be damaged, or in ${cloud} while you are offline.`;
 }
 
 /** The picker gives a bare id, and the media library takes only its own form of it. */
@@ -62,11 +63,30 @@ async function bringIn(asset: ImagePickerAsset, uri: StoredUri): Promise<PickedF
   };
 }
 
+/** The picker fails on a video that the system cannot read, but its copy can tell the cause. */
+async function causeInCopy(uri: StoredUri): Promise<Failure | null> {
+  try {
+    const [copy] = libraryFolder('ImagePicker').list();
+    // An empty copy is more likely a download that failed than an empty original.
+    if (!(copy instanceof File && copy.size > 0)) return null;
+    await copy.move(prepare(uri));
+    await videoEngine.probeVideo({ uri });
+    return null;
+  } catch (error) {
+    return isFailure(error) ? error : null;
+  }
+}
+
 export const picker: Picker = {
   async pick(kind, { limit, needAssetIds }) {
     // Android's photo picker gives no ids; its older document picker can.
     const legacy = Platform.OS === 'android' && needAssetIds;
     const uris: StoredUri[] = [];
+    const newUri = (extension: string) => {
+      const uri = sourceUriFor(randomUUID(), extension);
+      uris.push(uri);
+      return uri;
+    };
     try {
       const { assets } = await launchImageLibraryAsync({
         ...untouched,
@@ -80,16 +100,17 @@ export const picker: Picker = {
       for (const asset of assets ?? []) {
         // Android names every video .mp4 and HEIC .jpeg, so the type comes first.
         const extension = extensionFor(asset.mimeType ?? '') ?? extensionOf(asset.uri);
-        const uri = sourceUriFor(randomUUID(), extension);
-        uris.push(uri);
-        picked.push(await bringIn(asset, uri));
+        picked.push(await bringIn(asset, newUri(extension)));
       }
       return picked;
     } catch (error) {
       const failure = failureFor(error, whyNotOpened(kind));
+      const mayBeNamed = kind === 'video' && failure.code === 'Unsupported';
+      const named = mayBeNamed ? await causeInCopy(newUri('mp4')) : null;
       uris.forEach((uri) => deleteIfPresent(folderFor(idOf(uri))));
-      clearLibraryFolder('ImagePicker');
-      throw failure;
+      throw named ?? failure;
+    } finally {
+      deleteIfPresent(libraryFolder('ImagePicker'));
     }
   },
 

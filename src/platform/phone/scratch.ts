@@ -9,9 +9,8 @@ const ENCODER_FILE = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(-[\w-]+)?\.mp4$
 /** The folders in the app's cache that Expo's modules write to and never clean. */
 const LIBRARY_FOLDERS = ['ImagePicker', 'ImageManipulator', 'VideoThumbnails'] as const;
 
-export function clearLibraryFolder(name: (typeof LIBRARY_FOLDERS)[number]): void {
-  deleteIfPresent(new Directory(Paths.cache, name));
-}
+export const libraryFolder = (name: (typeof LIBRARY_FOLDERS)[number]): Directory =>
+  new Directory(Paths.cache, name);
 
 /**
  * The encoder names its file only on success, so a partial one is known by its place and shape.
@@ -25,6 +24,6 @@ export async function sweepEncoderFiles(): Promise<void> {
 }
 
 export async function clearScratch(): Promise<void> {
-  LIBRARY_FOLDERS.forEach(clearLibraryFolder);
+  LIBRARY_FOLDERS.map(libraryFolder).forEach(deleteIfPresent);
   await sweepEncoderFiles();
 }

@@ -54,7 +54,9 @@ export function addOriginal(spec: OriginalSpec): Original {
   fs.writeFileSync(file, spec.path ? fs.readFileSync(spec.path) : (spec.content ?? ''));
   if (bytes) fs.truncateSync(file, bytes);
   const mimeType =
-    spec.mimeType ?? mimeTypeFor(extensionOf(name)) ?? (spec.durationMs ? 'video/*' : 'image/jpeg');
+    spec.mimeType ??
+    mimeTypeFor(extensionOf(name)) ??
+    (spec.durationMs === undefined ? 'image/*' : 'video/*');
   const listed = { path: file, fileName: name, savedByApp: false, allowed };
   return { spec, mimeType, item: register(listed, mimeType.startsWith('video/')) };
 }

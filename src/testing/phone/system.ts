@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { device, deviceState, pathOf } from './device';
+import { device, deviceState, pathOf, uriOf } from './device';
 
 type AppStatus = 'active' | 'inactive' | 'background';
 
@@ -35,6 +35,11 @@ export { randomUUID } from 'node:crypto';
 export const shareAsync = (url: string) => openSheet([url]);
 
 export const openSettings = async () => void system.settingsOpened++;
+
+/** A bundled asset is given by its path here. */
+export const Asset = {
+  fromModule: (file: string) => ({ downloadAsync: async () => ({ localUri: uriOf(file) }) }),
+};
 
 export const Platform = {
   get OS() {

@@ -6,7 +6,7 @@ import { deleteIfPresent } from '../store';
 
 /** Past a fade-in. For a shorter video both platforms give the nearest frame. */
 const FRAME_AT_MS = 500;
-const LONG_EDGE_PX = 640;
+const LONG_EDGE_PX = 480;
 const QUALITY = 0.8;
 
 export async function writeThumbnail(video: File, target: File): Promise<void> {
