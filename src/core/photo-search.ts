@@ -13,8 +13,10 @@ const STEP_DOWN = 0.85;
 /** The search stops at an output between this share of the target and the target. */
 export const CLOSE_ENOUGH = 0.95;
 const MAX_SIZE_ATTEMPTS = 3;
-/** Within this factor of the target, quality closes the gap and stays between about 50 and 75. */
-const QUALITY_REACH = 1.25;
+/** Between these shares of the target, quality closes the gap and stays within about 45 to 80. */
+const QUALITY_REACH = { low: 0.7, high: 1.3 };
+/** A first size this near the whole, a half or a quarter takes it: those resize sharply and fast. */
+const SNAP = 1.1;
 
 export type Setting = { edgePx: number; quality: number };
 type Measured = Setting & { bytes: number };
@@ -99,11 +101,15 @@ export async function searchForTarget(
   const lands = ({ bytes }: Measured) =>
     bytes <= targetBytes && bytes >= targetBytes * CLOSE_ENOUGH;
   const inReach = ({ bytes }: Measured) =>
-    hasQuality && bytes < targetBytes * QUALITY_REACH && bytes > targetBytes / QUALITY_REACH;
+    hasQuality &&
+    bytes > targetBytes * QUALITY_REACH.low &&
+    bytes < targetBytes * QUALITY_REACH.high;
 
   const guessPx = fullEdgePx * (targetBytes / fullBytes) ** (1 / size.exponent);
+  const evenPx = fullEdgePx / 2 ** Math.round(Math.log2(fullEdgePx / guessPx));
+  const isNearEven = evenPx < guessPx * SNAP && guessPx < evenPx * SNAP;
   let last = await measure({
-    edgePx: Math.round(clamp(guessPx, size.min, size.max)),
+    edgePx: Math.round(clamp(isNearEven ? evenPx : guessPx, size.min, size.max)),
     quality: TYPICAL.quality,
   });
 

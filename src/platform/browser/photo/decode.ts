@@ -10,11 +10,12 @@ import { decodeHeic } from './heic';
 export type PhotoInput = { file: File; facts: PhotoFacts; heicDecoderUrl: string };
 
 export type Decoded = {
-  image: ImageBitmap | VideoFrame;
-  longEdgePx: number;
+  image: ImageBitmap;
   /** The EXIF orientation that is still to be applied. */
   orientation: number;
 };
+
+export const bytesIn = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
 /** In eighths. Past the last, a whole decode is as quick. */
 const JPEG_SCALES = [1, 2, 3, 4, 5, 6];
@@ -38,28 +39,28 @@ async function decodeScaled({ file, facts }: PhotoInput, longEdgePx: number) {
   const decoder = new ImageDecoder(options);
   const frame = (await decoder.decode().catch(() => null))?.image;
   decoder.close();
-  if (frame?.displayWidth === desiredWidth && frame.displayHeight === desiredHeight) {
-    return { image: frame, longEdgePx: Math.max(desiredWidth, desiredHeight), orientation: 1 };
-  }
+  const isRight = frame?.displayWidth === desiredWidth && frame.displayHeight === desiredHeight;
+  const image = isRight ? await createImageBitmap(frame) : null;
   frame?.close();
-  return null;
+  return image;
 }
 
-/** The photo with at least the long edge asked for. */
-export async function decode(input: PhotoInput, longEdgePx: number): Promise<Decoded> {
-  const { file, facts } = input;
+/** The photo with at least the long edge asked for. A `preview` that it embeds may stand in. */
+export async function decode(
+  input: PhotoInput,
+  longEdgePx: number,
+  { preview = false } = {},
+): Promise<Decoded> {
+  const { file, facts, heicDecoderUrl } = input;
   const scaled = facts.mimeType === 'image/jpeg' && (await decodeScaled(input, longEdgePx));
-  if (scaled) return scaled;
+  if (scaled) return { image: scaled, orientation: 1 };
 
   const orientation = needsOwnTurn(facts) ? facts.orientation : 1;
-  const blob =
-    orientation === 1
-      ? file
-      : new Blob([withMetadataOnly(new Uint8Array(await file.arrayBuffer()), {})]);
-  const image = await createImageBitmap(blob).catch((error) => {
+  const blob = orientation === 1 ? file : new Blob([withMetadataOnly(await bytesIn(file), {})]);
+  const image = await createImageBitmap(blob).catch(async (error) => {
     // Only Safari decodes HEIC itself.
-    if (facts.mimeType === 'image/heic') return decodeHeic(file, longEdgePx, input.heicDecoderUrl);
-    throw damaged(error);
+    if (facts.mimeType !== 'image/heic') throw damaged(error);
+    return decodeHeic(await bytesIn(file), preview ? longEdgePx : Infinity, heicDecoderUrl);
   });
-  return { image, longEdgePx: Math.max(longEdgePx, longEdgeOf(image)), orientation };
+  return { image, orientation };
 }

@@ -2,12 +2,12 @@ import { Failure } from '@/core/errors';
 import type { PhotoFormat } from '@/core/ports';
 
 import { turnedSides, turnFor } from '../../media/photo/orientation';
+import type { Decoded } from './decode';
 
-type Picture = { image: CanvasImageSource; orientation: number };
 type Frame = { width: number; height: number; format: PhotoFormat };
 
 /** The picture upright at a size, on white where the format has no transparency. */
-export function draw({ image, orientation }: Picture, frame: Frame): OffscreenCanvas {
+export function draw({ image, orientation }: Decoded, frame: Frame): OffscreenCanvas {
   const { width, height } = frame;
   const canvas = new OffscreenCanvas(width, height);
   const alpha = frame.format !== 'jpeg';
@@ -23,7 +23,8 @@ export function draw({ image, orientation }: Picture, frame: Frame): OffscreenCa
   context.translate(width / 2, height / 2);
   context.rotate((degrees * Math.PI) / 180);
   context.scale(mirrored ? -1 : 1, 1);
-  context.imageSmoothingQuality = 'high';
+  // Down to half size the quick filter gives the same picture, without building mipmaps first.
+  context.imageSmoothingQuality = image.width > stored.width * 2 ? 'high' : 'low';
   context.drawImage(image, -stored.width / 2, -stored.height / 2, stored.width, stored.height);
   return canvas;
 }

@@ -7,7 +7,7 @@ import { idOf, type StoredUri } from '@/core/stored-uri';
 
 import { needsOwnTurn } from '../../media/photo/orientation';
 import { fileAt, files } from '../files';
-import { asFailure, createStoredFile, writeWhole } from '../opfs';
+import { asFailure, createStoredFile } from '../opfs';
 import type { PhotoInput } from './decode';
 import { leastBusySlot, POOL_SIZE, releaseSlot, slotFor, slotHolding } from './pool';
 import { keepThumbnail, thumbnailFor } from './thumbnails';
@@ -20,10 +20,10 @@ const inputFor = async (source: PhotoSource): Promise<PhotoInput> => ({
 
 /** Workers only compute and the page writes, so work that was abandoned leaves no file. */
 async function store(uri: StoredUri, content: Blob | Uint8Array<ArrayBuffer>) {
-  const blob = new Blob([content]);
   try {
-    await writeWhole(await createStoredFile(uri), blob);
-    return { uri, bytes: blob.size };
+    const writable = await (await createStoredFile(uri)).createWritable();
+    await writable.write(content);
+    await writable.close();
   } catch (error) {
     await files.remove(idOf(uri));
     throw asFailure(error, 'The result could not be written.');
@@ -57,7 +57,8 @@ export const photoEngine: PhotoEngine = {
       signal,
     );
     const { outputUri, width, height } = attempt;
-    return { ...(await store(outputUri, bytes)), width, height };
+    await store(outputUri, bytes);
+    return { uri: outputUri, bytes: bytes.length, width, height };
   },
 
   releasePhoto(source) {
@@ -70,7 +71,8 @@ export const photoEngine: PhotoEngine = {
   async cleanPhoto(source, outputUri, signal) {
     const slot = slotHolding(source.sourceUri) ?? leastBusySlot();
     const bytes = await slot.run(async (call) => call('clean', await inputFor(source)), signal);
-    return { ...(await store(outputUri, bytes)), width: source.width, height: source.height };
+    await store(outputUri, bytes);
+    return { uri: outputUri, bytes: bytes.length, width: source.width, height: source.height };
   },
 
   async openPhoto(source) {

@@ -82,9 +82,9 @@ async function inColour(pixels: Pixels, { profile, primaries = 1, transfer = 13 
 }
 
 /** The photo upright, or its embedded preview where that has the long edge asked for. */
-export async function decodeHeic(file: Blob, longEdgePx: number, wasmUrl: string) {
+export async function decodeHeic(bytes: Uint8Array, longEdgePx: number, wasmUrl: string) {
   const libheif = (loaded ??= await load(wasmUrl));
-  const bytes = new Uint8Array(await file.arrayBuffer());
+
   const { id, ...colour } = heifPicture(bytes, longEdgePx);
   const context = libheif.heif_context_alloc();
   const releases = [() => libheif.heif_context_free(context)];

@@ -3,15 +3,15 @@ import type { PhotoAttempt } from '@/core/ports';
 
 import { readPhotoFacts, withMetadataOnly } from '../../media/photo/photo-file';
 import { serve } from '../worker-server';
-import { decode, type Decoded, type PhotoInput } from './decode';
+import { bytesIn, decode, type Decoded, type PhotoInput } from './decode';
 import { draw, encode, free } from './draw';
 
 const THUMBNAIL = { longEdgePx: 320, quality: 75 };
 
 /** The photo that this worker is compressing, and its last drawing, which the next quality reuses. */
-let held: { decoded: Decoded; canvas?: OffscreenCanvas; canvasKey?: string } | undefined;
-
-const bytesIn = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+let held:
+  | { decoded: Decoded; longEdgePx: number; canvas?: OffscreenCanvas; canvasKey?: string }
+  | undefined;
 
 function release() {
   held?.decoded.image.close();
@@ -19,7 +19,7 @@ function release() {
   held = undefined;
 }
 
-async function thumbnailOf(picture: Parameters<typeof draw>[0], sides: PhotoInput['facts']) {
+async function thumbnailOf(picture: Decoded, sides: PhotoInput['facts']) {
   const canvas = draw(picture, { ...sidesWithin(sides, THUMBNAIL.longEdgePx), format: 'jpeg' });
   return encode(canvas, 'jpeg', THUMBNAIL.quality);
 }
@@ -35,14 +35,15 @@ const api = {
 
   async compress(input: PhotoInput & { attempt: PhotoAttempt }) {
     const { attempt, facts } = input;
-    if (!held || held.decoded.longEdgePx < longEdgeOf(attempt)) {
+    if (!held || held.longEdgePx < longEdgeOf(attempt)) {
       release();
-      held = { decoded: await decode(input, longEdgeOf(attempt)) };
+      const decoded = await decode(input, longEdgeOf(attempt));
+      held = { decoded, longEdgePx: Math.max(longEdgeOf(decoded.image), longEdgeOf(attempt)) };
     }
     const canvasKey = `${attempt.width} ${attempt.height} ${attempt.format}`;
     if (!held.canvas || held.canvasKey !== canvasKey) {
       free(held.canvas);
-      held = { decoded: held.decoded, canvas: draw(held.decoded, attempt), canvasKey };
+      held = { ...held, canvas: draw(held.decoded, attempt), canvasKey };
     }
     const blob = await encode(held.canvas!, attempt.format, attempt.quality);
     return withMetadataOnly(await bytesIn(blob), { capturedAt: facts.capturedAt });
@@ -52,7 +53,7 @@ const api = {
   heldThumbnail: (facts: PhotoInput['facts']) => held && thumbnailOf(held.decoded, facts),
 
   async thumbnail(input: PhotoInput) {
-    const decoded = await decode(input, Math.min(THUMBNAIL.longEdgePx, longEdgeOf(input.facts)));
+    const decoded = await decode(input, THUMBNAIL.longEdgePx, { preview: true });
     return thumbnailOf(decoded, input.facts).finally(() => decoded.image.close());
   },
 
