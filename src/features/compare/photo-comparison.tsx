@@ -23,7 +23,8 @@ export function PhotoComparison({ item, output, onExpand }: ComparisonProps<Phot
     picture: url && (
       <Image
         source={{ uri: url }}
-        alt={label}
+        accessible
+        accessibilityLabel={label}
         contentFit="cover"
         cachePolicy="none"
         autoplay={false}
