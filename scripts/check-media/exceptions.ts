@@ -21,7 +21,7 @@ function videoCause(file: string, platform: Platform): RegExp | null {
   const { container, tags, video } = probe(file);
   if (!video) return /sound|audio|no (picture|video)/i;
   if (container === 'avi') return /AVI/;
-  if (tags.major_brand?.startsWith('3g')) return /3GP/;
+  if (tags.major_brand?.startsWith('3g')) return /3GP|MPEG-4|H\.263/;
   const reads = PHONE_CODECS[platform];
   const readable = reads?.container.test(container) && reads.codec.test(video.codec_name ?? '');
   return reads && !readable ? NAMES_FORMAT : null;

@@ -43,12 +43,12 @@ function locate(source: Int16Array, output: Int16Array, from: number, to: number
   }
   if (loudness(stretchAt(start)) < SILENCE) return [];
 
-  const matches = [];
-  const lastStart = Math.min(start + MAX_LAG, output.length - size / 2);
-  for (let at = Math.max(0, start - MAX_LAG); at <= lastStart; at++) {
-    const score = correlation(stretchAt(start), output.subarray(at));
-    matches.push({ lagMs: ((at - start) * 1000) / RATE, score });
-  }
+  const padded = new Int16Array(Math.max(source.length, output.length) + 2 * MAX_LAG);
+  padded.set(output, MAX_LAG);
+  const matches = Array.from({ length: 2 * MAX_LAG }, (_, shift) => ({
+    lagMs: ((shift - MAX_LAG) * 1000) / RATE,
+    score: correlation(stretchAt(start), padded.subarray(start + shift)),
+  }));
   // A steady tone matches at every period, so the nearest of the best matches counts.
   const best = Math.max(0, ...matches.map(({ score }) => score));
   const [nearest] = matches
@@ -61,7 +61,7 @@ function locate(source: Int16Array, output: Int16Array, from: number, to: number
 export function judgeSound(
   sourceFile: string,
   outputFile: string,
-  picture: { lagMs: number; stepMs: number },
+  picture: { lagMs: number; unsureMs: number },
 ): { figure: string; fault: string | false } {
   const [source, output] = [decode(sourceFile), decode(outputFile)];
   const middle = Math.floor(source.length / 2);
@@ -81,7 +81,6 @@ export function judgeSound(
   const [lagMs = 0] = found
     .map((match) => Math.round(match.lagMs - picture.lagMs))
     .sort((a, b) => Math.abs(b) - Math.abs(a));
-  // A moved picture is only placed to the nearest step.
-  const allowedMs = MAX_LAG_MS + (picture.lagMs ? picture.stepMs : 0);
+  const allowedMs = MAX_LAG_MS + picture.unsureMs;
   return { figure: `${lagMs} ms`, fault: Math.abs(lagMs) > allowedMs && 'sound out of step' };
 }

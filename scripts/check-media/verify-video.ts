@@ -72,6 +72,10 @@ function lengthMs(file: string): number {
   );
 }
 
+/** ffmpeg starts the picture late where fragments have signed time offsets. Players do not. */
+const falseDelayMs = (file: string, video: Stream) =>
+  readFileSync(file).includes('trun\x01') ? Number(video.start_time) * 1000 : 0;
+
 function hasIndexFirst(file: string): boolean {
   const bytes = readFileSync(file);
   for (let at = 0; at + 8 <= bytes.length; at += Math.max(8, bytes.readUInt32BE(at))) {
@@ -114,7 +118,10 @@ export function verifyVideo(sourceFile: string, made: Made): Verdict {
     unmapped && saturation(frames) < (2 * saturation(unmapped) + saturation(reference)) / 3 - 0.005;
 
   const wantsSound = Boolean(source.audio) && !made.audioOff;
-  const picture = { lagMs: (lag * 1000) / fps, stepMs: 1000 / fps };
+  const stepMs = 1000 / fps;
+  // A moved picture is only placed to the nearest step.
+  const unsureMs = (lag ? stepMs / 2 : 0) + falseDelayMs(sourceFile, source.video);
+  const picture = { lagMs: lag * stepMs, unsureMs };
   const sound = wantsSound && output.audio ? judgeSound(sourceFile, made.file, picture) : null;
   const tags = readTags(made.file);
   const isCopy = made.outcome === 'no-gain';
@@ -134,7 +141,7 @@ export function verifyVideo(sourceFile: string, made: Made): Verdict {
       colourError > MAX_COLOUR_ERROR[hdr ? 'hdr' : 'sdr'] && 'colours differ',
       washedOut && 'washed out',
       Math.abs(longerMs) > MAX_LENGTH_CHANGE_MS && 'length changed',
-      missingMs > 500 + picture.stepMs && 'picture ends early',
+      missingMs > 500 + stepMs && 'picture ends early',
       wantsSound && !output.audio && 'sound lost',
       sound?.fault,
       output.streams.some((s) => s !== output.video && s.codec_type !== 'audio') &&
