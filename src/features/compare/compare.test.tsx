@@ -163,6 +163,17 @@ describe('photo', () => {
     expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
+  test('the full screen shares the original that the preview opened', async () => {
+    const { openUrls } = await show(photo);
+    await press('Compare');
+    expect([...openUrls].filter(({ url }) => url.endsWith('upright'))).toHaveLength(1);
+    await press('Close');
+    expect(openUrls.size).toBe(2);
+    screen.unmount();
+    await wait();
+    expect(openUrls.size).toBe(0);
+  });
+
   test('with the original gone, the output shows with the reason', async () => {
     await show(photo, { gone: ['a/source'] });
     expect(screen.getByLabelText('Compressed photo')).toBeOnTheScreen();

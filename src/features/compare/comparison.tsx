@@ -17,7 +17,7 @@ export type ComparisonProps<Item = VideoSource | PhotoSource> = {
   onExpand?: () => void;
 };
 
-type Shown = Pick<OpenSide, 'trouble'> & { picture: ReactNode };
+type Shown = Pick<OpenSide, 'trouble'> & { picture: ReactNode; label?: string };
 type Props = Omit<ComparisonProps, 'output'> & {
   before: Shown;
   after: Shown;
@@ -63,6 +63,7 @@ export function Comparison({ item, onExpand, before, after, controls }: Props) {
         pixels={{ width: item.width, height: item.height }}
         mode={before.trouble ? 'single' : mode}
         before={before.picture}
+        beforeLabel={before.label ?? 'Original'}
         after={after.picture}
         onExpand={onExpand}
       />

@@ -6,13 +6,16 @@ import { usePalette } from '@/hooks/use-palette';
 import { useSnug } from '@/hooks/use-snug';
 
 import { Comparison, type ComparisonProps } from './comparison';
+import { openShared } from './shared-file';
 import { useSide, type OpenSide } from './use-side';
+
+const BLUR_RADIUS = 24;
 
 export function PhotoComparison({ item, output, onExpand }: ComparisonProps<PhotoSource>) {
   const { files, compressor } = useSnug().services;
   const palette = usePalette();
   const before = useSide(item.sourceUri, async (uri) =>
-    (await files.sizeOf(uri)) === null ? null : compressor.openPhoto(item),
+    (await files.sizeOf(uri)) === null ? null : openShared(uri, () => compressor.openPhoto(item)),
   );
   const after = useSide(output.outputUri, (uri) => files.open(uri));
 
@@ -36,11 +39,27 @@ export function PhotoComparison({ item, output, onExpand }: ComparisonProps<Phot
     ),
   });
 
+  // A browser takes seconds over a HEIC.
+  const isDecoding = !before.url && !before.trouble && item.mimeType === 'image/heic';
+  const standIn = {
+    trouble: null,
+    label: 'Opening original…',
+    picture: after.url && (
+      <Image
+        source={{ uri: after.url }}
+        accessibilityLabel=""
+        cachePolicy="none"
+        blurRadius={BLUR_RADIUS}
+        style={StyleSheet.absoluteFill}
+      />
+    ),
+  };
+
   return (
     <Comparison
       item={item}
       onExpand={onExpand}
-      before={shown('Original photo', before)}
+      before={isDecoding ? standIn : shown('Original photo', before)}
       after={shown('Compressed photo', after)}
     />
   );

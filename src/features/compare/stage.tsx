@@ -30,12 +30,13 @@ type Props = {
   /** Each fills the box that it is given. */
   before: ReactNode;
   after: ReactNode;
+  beforeLabel: string;
   /** Given for a preview, which has a Compare button in place of zoom. */
   onExpand?: () => void;
 };
 
 /** Two pictures, split or side by side, under one zoom. They stay mounted as the mode changes. */
-export function Stage({ pixels, mode, before, after, onExpand }: Props) {
+export function Stage({ pixels, mode, before, after, beforeLabel, onExpand }: Props) {
   const [stage, setStage] = useState(UNMEASURED);
   const zoomable = !onExpand;
   const hasSplit = mode === 'split';
@@ -79,7 +80,7 @@ export function Stage({ pixels, mode, before, after, onExpand }: Props) {
       <GestureDetector gesture={gesture} touchAction={zoomable ? 'none' : 'pan-y'}>
         <View collapsable={false} style={styles.surface}>
           {mode !== 'single' && (
-            <Pane side="before" label="Original" clipped={false} {...shared}>
+            <Pane side="before" label={beforeLabel} clipped={false} {...shared}>
               {before}
             </Pane>
           )}
