@@ -6,12 +6,11 @@ import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'exp
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Toasts } from '@/components/toasts';
 import { launchSnug, type Snug } from '@/core/snug';
-import { usePalette } from '@/hooks/use-palette';
+import { useIsDark, usePalette } from '@/hooks/use-palette';
 import { SnugContext } from '@/hooks/use-snug';
 import { services } from '@/platform/services';
 
@@ -22,7 +21,7 @@ SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
   const { page } = usePalette();
-  const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = useIsDark() ? DarkTheme : DefaultTheme;
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
   const [snug, setSnug] = useState<Snug | null>(null);
   const isReady = snug !== null && (fontsLoaded || fontError !== null);

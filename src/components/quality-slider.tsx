@@ -19,11 +19,19 @@ export function QualitySlider({ value, onChange }: Props) {
         </Label>
       </View>
       <Slider label="Quality" value={value} {...PHOTO_QUALITY} step={1} onChange={onChange} />
+      <View aria-hidden style={styles.line}>
+        <Label variant="caption" tone="quiet">
+          Smaller file
+        </Label>
+        <Label variant="caption" tone="quiet">
+          Better picture
+        </Label>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: space.md - space.xs, paddingBottom: space.xs },
-  line: { flexDirection: 'row', justifyContent: 'space-between' },
+  card: { flexGrow: 1, justifyContent: 'center', gap: 0, paddingVertical: space.sm },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
 });

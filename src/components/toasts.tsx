@@ -1,5 +1,8 @@
+import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
+import { size, space } from '@/constants/space';
 import { typeScale } from '@/constants/type-scale';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -10,10 +13,15 @@ export function announce(text: string, action?: { label: string; onClick(): void
 
 export function Toasts() {
   const palette = usePalette();
+  const { top } = useSafeAreaInsets();
   return (
     <Toaster
       position="top-center"
+      // Under the top bar, whose button has to stay within reach.
+      offset={top + size.touch + space.sm}
       duration={3000}
+      // The default animations do not run in a browser.
+      animation={{ enter: FadeIn, exit: FadeOut }}
       toastOptions={{
         style: { backgroundColor: palette.raised },
         titleStyle: { ...typeScale.detailStrong, color: palette.text },

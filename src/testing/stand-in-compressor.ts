@@ -88,6 +88,7 @@ export function createStandIn(disk: Disk) {
     },
 
     async compressVideo(source, attempt, onProgress, signal) {
+      if ((await disk.sizeOf(source.sourceUri)) === null) throw new Failure('Unsupported');
       controls.attempts.push(attempt);
       const { outputUri, width, height, videoKbps, audioKbps } = attempt;
       const bytes = bytesAt(videoKbps * controls.overshoot + audioKbps, source.durationMs);
@@ -97,7 +98,11 @@ export function createStandIn(disk: Disk) {
       return { ...file, width, height };
     },
 
-    cleanVideo: copy,
+    cleanVideo(source, outputUri, signal) {
+      written.set(outputUri, { ...source, hasLocation: false });
+      return copy(source, outputUri, signal);
+    },
+
     writeVideoThumbnail: async (_uri, outputUri) => disk.write(outputUri, 100),
 
     probePhoto: async (file) => ({

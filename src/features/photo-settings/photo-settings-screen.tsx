@@ -101,7 +101,7 @@ export function PhotoSettingsScreen({ draft }: { draft: Draft }) {
             estimate: estimate.trial?.bytes ?? 0,
             target: targetScope === 'each' ? (choices?.targetBytes ?? null) : null,
           }}
-          onCompress={choices && start}
+          onCompress={start}
         />
       }>
       <PhotoGrid sources={draft.sources} />
@@ -154,6 +154,6 @@ export function PhotoSettingsScreen({ draft }: { draft: Draft }) {
 
 const styles = StyleSheet.create({
   // Both modes take the same room, so that what is under them stays put.
-  panel: { minHeight: 168, gap: space.md },
-  batchPanel: { minHeight: 190 },
+  panel: { minHeight: 194, gap: space.md },
+  batchPanel: { minHeight: 234 },
 });

@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { space } from '@/constants/space';
 import { overallFraction, type Run } from '@/core/state';
 import { goBack, goHome } from '@/hooks/navigation';
+import { useJustAppeared } from '@/hooks/use-just-appeared';
 import { useSnug } from '@/hooks/use-snug';
 import { formatTimeLeft } from '@/utils/format';
 
@@ -20,6 +21,7 @@ export function ProgressScreen({ run }: { run: Run }) {
   const { jobs } = useSnug();
   const { jobId, status, sources, fractions, attempt, remainingMs } = run;
   const [question, setQuestion] = useState<Question | null>(null);
+  const justAppeared = useJustAppeared();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
@@ -50,7 +52,9 @@ export function ProgressScreen({ run }: { run: Run }) {
   const finished = fractions.filter((fraction) => fraction === 1).length;
 
   return (
-    <Screen footer={<Button label="Cancel" onPress={jobs.cancel} />}>
+    <Screen
+      ruled={isBatch}
+      footer={<Button label="Cancel" disabled={justAppeared} onPress={jobs.cancel} />}>
       <View style={[styles.summary, !isBatch && styles.alone]}>
         <Ring fraction={overallFraction(fractions)} />
         <Label role="heading" variant="figure" centred>

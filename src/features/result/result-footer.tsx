@@ -4,7 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -25,6 +25,8 @@ type Props = {
 /** The actions for a whole job. */
 export function ResultFooter({ record, actions, main }: Props) {
   const historyProblem = useSnugState((state) => state.historyProblem);
+  // Without their icons the two pills share a row on the narrowest phones.
+  const roomy = useWindowDimensions().width >= 370;
   const isBatch = record.entries.length > 1;
   const outputs = record.entries.filter(isShareable);
   const present = outputs.filter((entry) => !actions.isGone(entry));
@@ -38,11 +40,16 @@ export function ResultFooter({ record, actions, main }: Props) {
       {historyProblem && <Notice kind="problem" text={historyProblem} />}
       {actions.notice && <Notice {...actions.notice} />}
       <View style={styles.row}>
-        <Button pill label="Try other settings" icon={SlidersHorizontal} onPress={actions.reopen} />
+        <Button
+          pill
+          label="Try other settings"
+          icon={roomy ? SlidersHorizontal : undefined}
+          onPress={actions.reopen}
+        />
         <Button
           pill
           label={outputs.length > 0 ? deleteLabel : 'Remove'}
-          icon={Trash}
+          icon={roomy ? Trash : undefined}
           onPress={() => actions.remove(outputs)}
         />
       </View>

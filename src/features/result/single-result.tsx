@@ -84,4 +84,4 @@ export function SingleResult({ record, entry, actions, Preview }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, preview: { flex: 1, minHeight: 280 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, preview: { flex: 1, minHeight: 240 } });

@@ -84,7 +84,7 @@ export function VideoSettingsScreen({ draft }: { draft: Draft }) {
           caption={plan && !plan.noGain ? `${shortSide(plan.attempt)}p · ${saving}` : ''}
           stale={!plan}
           bytes={{ original: source.sourceBytes, estimate, target: choices?.targetBytes ?? null }}
-          onCompress={plan && !plan.cannotKeepAudio ? start : null}
+          onCompress={plan?.cannotKeepAudio ? null : start}
         />
       }>
       <Card style={styles.source}>
