@@ -8,11 +8,12 @@ import {
   guessBytes,
   longEdgeOf,
   mustConvert,
+  noteOnEncoding,
   sidesWithin,
   TYPICAL,
   typicalBytes,
 } from './photo-plan';
-import { searchForTarget, type Setting } from './photo-search';
+import { firstSetting, nextSetting, type Setting } from './photo-search';
 import type { Encoded } from './ports';
 import type { ShrinkContext, Shrunk } from './shrink';
 
@@ -48,13 +49,9 @@ export async function shrinkPhoto(
   onAttempt?: (attempts: number) => void,
 ): Promise<ShrunkPhoto> {
   const { compressor, signal } = context;
-  const isOpaque =
-    source.hasAlpha && (await compressor.hasTransparency?.(source, signal)) === false;
-  const seen = isOpaque ? { ...source, hasAlpha: false } : source;
-  const format = formatFor(seen, choices, compressor.photoAbilities);
+  let format = formatFor(source, choices, compressor.photoAbilities);
   const fullEdgePx = longEdgeOf(source);
   let attempts = 0;
-  let best: Encoded | undefined;
 
   async function encode({ edgePx, quality }: Setting): Promise<Encoded> {
     stopIfAborted(signal);
@@ -70,15 +67,17 @@ export async function shrinkPhoto(
     const hasQuality = format !== 'png';
     const fullBytes = hasQuality ? typicalBytes(source, TYPICAL.quality) : source.sourceBytes;
     const goal = { targetBytes: goalBytes, fullEdgePx, fullBytes, hasQuality };
-    await searchForTarget(goal, async (setting) => {
+    const first = firstSetting(goal);
+    let best = await encode(first);
+    const tries = [{ ...first, bytes: best.bytes }];
+    for (let setting; (setting = nextSetting(goal, tries));) {
       const file = await encode(setting);
-      const loser = !best || beats(file, best, goalBytes) ? best : file;
-      if (loser !== file) best = file;
-      if (loser) await context.discard(loser.uri);
-      return file.bytes;
-    });
-    // A search always makes at least one attempt.
-    return best!;
+      tries.push({ ...setting, bytes: file.bytes });
+      const wins = beats(file, best, goalBytes);
+      await context.discard((wins ? best : file).uri);
+      if (wins) best = file;
+    }
+    return best;
   }
 
   const end = (outcome: ShrunkPhoto['outcome'], file: Encoded, isCopy = false): ShrunkPhoto => ({
@@ -87,32 +86,43 @@ export async function shrinkPhoto(
     attempts,
     estimatedBytes: guessBytes(source, choices, targetBytes),
     targetMet: targetBytes === null ? null : file.bytes <= targetBytes,
-    note: isCopy ? null : noteOnEncoding(source, outcome, format),
+    note: isCopy ? null : noteOnEncoding(source, choices, format, outcome === 'smaller'),
   });
 
-  if (targetBytes !== null && source.sourceBytes <= targetBytes) {
-    const copy = await cleanCopy(source, context);
-    const kept = copy ?? (await encode({ edgePx: fullEdgePx, quality: CONVERSION_QUALITY }));
-    if (kept.bytes <= targetBytes) return end('already-fits', kept, kept === copy);
+  const fits = targetBytes !== null && source.sourceBytes <= targetBytes;
+  const asItIs = fits ? await cleanCopy(source, context) : null;
+  if (fits && asItIs && asItIs.bytes <= targetBytes) return end('already-fits', asItIs, true);
+
+  if (source.hasAlpha && (await compressor.hasTransparency?.(source, signal)) === false) {
+    format = formatFor({ ...source, hasAlpha: false }, choices, compressor.photoAbilities);
+  }
+
+  if (fits) {
+    const kept = asItIs ?? (await encode({ edgePx: fullEdgePx, quality: CONVERSION_QUALITY }));
+    if (kept.bytes <= targetBytes) return end('already-fits', kept);
     await context.discard(kept.uri);
   }
 
-  const file = await (targetBytes === null
-    ? encode({
-        edgePx: choices.maxLongEdgePx ?? fullEdgePx,
-        quality: choices.quality ?? CONVERSION_QUALITY,
-      })
-    : search(targetBytes));
+  const chosen = {
+    edgePx: choices.maxLongEdgePx ?? fullEdgePx,
+    quality: choices.quality ?? CONVERSION_QUALITY,
+  };
+  let file = await (targetBytes === null ? encode(chosen) : search(targetBytes));
+  // A PNG that only stands in for JPEG may not shrink at all. WebP keeps transparency too.
+  const isStandIn = format === 'png' && choices.outputFormat === 'jpeg' && targetBytes === null;
+  if (
+    isStandIn &&
+    file.bytes >= source.sourceBytes &&
+    compressor.photoAbilities.formats.includes('webp')
+  ) {
+    await context.discard(file.uri);
+    format = 'webp';
+    file = await encode(chosen);
+  }
   if (file.bytes < source.sourceBytes) return end('smaller', file);
 
   const copy = await cleanCopy(source, context);
   const keepsCopy = copy !== null && copy.bytes <= file.bytes;
   if (copy) await context.discard((keepsCopy ? file : copy).uri);
   return end('no-gain', keepsCopy ? copy : file, keepsCopy);
-}
-
-function noteOnEncoding(source: PhotoSource, outcome: ShrunkPhoto['outcome'], format: string) {
-  if (source.animated) return 'The animation became a still picture.';
-  if (outcome === 'smaller') return null;
-  return `Converted to ${format.toUpperCase()} for sharing.`;
 }

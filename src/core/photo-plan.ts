@@ -3,7 +3,7 @@ import { countOf } from '@/utils/format';
 import type { Choices, PhotoSource } from './model';
 import type { PhotoAbilities, PhotoFormat } from './ports';
 
-type Sides = { width: number; height: number };
+export type Sides = { width: number; height: number };
 
 /** A typical camera photo as a JPEG, from which other sizes and qualities are guessed. */
 export const TYPICAL = { pixels: 1_200_000, quality: 65, bytes: 125_000 };
@@ -86,7 +86,7 @@ export function photoNotices(
     ],
     [
       (source) => format(source) === 'png' && !keepsPng(source),
-      'will be saved as PNG where that is needed to keep transparent parts clear',
+      'will be saved as PNG or WebP where that is needed to keep transparent parts clear',
     ],
     [
       (source) => keepsFormat && format(source) === 'jpeg' && !ownFormat(source, abilities),
@@ -102,4 +102,21 @@ export function photoNotices(
     if (count === 0) return [];
     return `${sources.length === 1 ? 'This photo' : countOf(count, 'photo')} ${outcome}.`;
   });
+}
+
+/** What to say beside a result that was encoded, if anything about it is a surprise. */
+export function noteOnEncoding(
+  source: PhotoSource,
+  choices: Choices,
+  format: PhotoFormat,
+  isSmaller: boolean,
+): string | null {
+  const name = { jpeg: 'JPEG', png: 'PNG', webp: 'WebP' }[format];
+  if (source.animated) return 'The animation became a still picture.';
+  if (format !== 'jpeg' && choices.outputFormat === 'jpeg') {
+    return `Saved as ${name} to keep its transparent parts.`;
+  }
+  return isSmaller || source.mimeType === `image/${format}`
+    ? null
+    : `Converted to ${name} for sharing.`;
 }

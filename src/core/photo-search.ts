@@ -5,16 +5,16 @@ import {
   TYPICAL,
 } from './photo-plan';
 
-export const MIN_QUALITY = 10;
-export const MAX_QUALITY = 95;
-export const MAX_QUALITY_ATTEMPTS = 6;
-export const MIN_EDGE_PX = 320;
+const MIN_QUALITY = 10;
+const MAX_QUALITY = 95;
+const MAX_QUALITIES = 6;
+const MIN_EDGE_PX = 320;
 const STEP_DOWN = 0.85;
 /** The search stops at an output between this share of the target and the target. */
-export const CLOSE_ENOUGH = 0.95;
-const MAX_SIZE_ATTEMPTS = 3;
-/** Between these shares of the target, quality closes the gap and stays within about 45 to 80. */
-const QUALITY_REACH = { low: 0.7, high: 1.3 };
+const CLOSE_ENOUGH = 0.95;
+const MAX_SIZES = { withQuality: 4, without: 6 };
+/** Outside this band a change of size looks better than a change of quality. */
+const GOOD_QUALITY = { min: 45, max: 80 };
 /** A first size this near the whole, a half or a quarter takes it: those resize sharply and fast. */
 const SNAP = 1.1;
 
@@ -69,70 +69,63 @@ function nextValue(dial: Dial, tries: Measured[], targetBytes: number): number |
   return low;
 }
 
-/**
- * Looks for the setting whose output is closest to the target without passing it. Size comes
- * first: starting at full size would end at a quality that stains skies pink and green.
- * `encode` gives an attempt's bytes, and its caller keeps the best.
- */
-export async function searchForTarget(
-  { targetBytes, fullEdgePx, fullBytes, hasQuality }: SearchGoal,
-  encode: (setting: Setting) => Promise<number>,
-): Promise<void> {
-  const size: Dial = {
-    key: 'edgePx',
-    min: Math.min(MIN_EDGE_PX, fullEdgePx),
-    max: fullEdgePx,
-    scale: (edgePx) => edgePx,
-    exponent: BYTES_BY_EDGE_EXPONENT,
-  };
-  const quality: Dial = {
-    key: 'quality',
-    min: MIN_QUALITY,
-    max: MAX_QUALITY,
-    scale: finenessOf,
-    exponent: BYTES_BY_FINENESS_EXPONENT,
-  };
-  let hasFit = false;
-  async function measure({ edgePx, quality }: Setting): Promise<Measured> {
-    const bytes = await encode({ edgePx, quality });
-    hasFit ||= bytes <= targetBytes;
-    return { edgePx, quality, bytes };
-  }
-  const lands = ({ bytes }: Measured) =>
-    bytes <= targetBytes && bytes >= targetBytes * CLOSE_ENOUGH;
-  const inReach = ({ bytes }: Measured) =>
-    hasQuality &&
-    bytes > targetBytes * QUALITY_REACH.low &&
-    bytes < targetBytes * QUALITY_REACH.high;
+const QUALITY: Dial = {
+  key: 'quality',
+  min: MIN_QUALITY,
+  max: MAX_QUALITY,
+  scale: finenessOf,
+  exponent: BYTES_BY_FINENESS_EXPONENT,
+};
 
-  const guessPx = fullEdgePx * (targetBytes / fullBytes) ** (1 / size.exponent);
+const sizeDial = (fullEdgePx: number): Dial => ({
+  key: 'edgePx',
+  min: Math.min(MIN_EDGE_PX, fullEdgePx),
+  max: fullEdgePx,
+  scale: (edgePx) => edgePx,
+  exponent: BYTES_BY_EDGE_EXPONENT,
+});
+
+/**
+ * The size that the target affords at a middling quality. Starting at full size would end at a
+ * quality that stains skies pink and green.
+ */
+export function firstSetting({ targetBytes, fullEdgePx, fullBytes }: SearchGoal): Setting {
+  const { min, max, exponent } = sizeDial(fullEdgePx);
+  const guessPx = fullEdgePx * (targetBytes / fullBytes) ** (1 / exponent);
   const evenPx = fullEdgePx / 2 ** Math.round(Math.log2(fullEdgePx / guessPx));
   const isNearEven = evenPx < guessPx * SNAP && guessPx < evenPx * SNAP;
-  let last = await measure({
-    edgePx: Math.round(clamp(isNearEven ? evenPx : guessPx, size.min, size.max)),
+  return {
+    edgePx: Math.round(clamp(isNearEven ? evenPx : guessPx, min, max)),
     quality: TYPICAL.quality,
-  });
+  };
+}
 
-  const sizes = [last];
-  const maxSizes = MAX_SIZE_ATTEMPTS * (hasQuality ? 1 : 2);
-  while (!lands(last) && !inReach(last) && sizes.length < maxSizes) {
-    const edgePx = nextValue(size, sizes, targetBytes);
-    if (edgePx === null) break;
-    sizes.push((last = await measure({ ...last, edgePx })));
-  }
+/** What to try after these attempts, or null when the search is over. */
+export function nextSetting(
+  { targetBytes, fullEdgePx, hasQuality }: SearchGoal,
+  tries: Measured[],
+): Setting | null {
+  const last = tries.at(-1);
+  if (!last || (last.bytes <= targetBytes && last.bytes >= targetBytes * CLOSE_ENOUGH)) return null;
+  const size = sizeDial(fullEdgePx);
+  const hasFit = tries.some(({ bytes }) => bytes <= targetBytes);
+  const tried = ({ key }: Dial) => new Set(tries.map((attempt) => attempt[key])).size;
+  const turn = (dial: Dial, held: Dial, limit: number) => {
+    const comparable = tries.filter((attempt) => attempt[held.key] === last[held.key]);
+    return tried(dial) < limit ? nextValue(dial, comparable, targetBytes) : null;
+  };
 
-  const qualities = [last];
-  while (hasQuality && !lands(last) && qualities.length < MAX_QUALITY_ATTEMPTS) {
-    const next = nextValue(quality, qualities, targetBytes);
-    if (next === null) break;
-    const isLastChance = !hasFit && qualities.length === MAX_QUALITY_ATTEMPTS - 1;
-    qualities.push((last = await measure({ ...last, quality: isLastChance ? MIN_QUALITY : next })));
+  const edgePx = turn(size, QUALITY, hasQuality ? MAX_SIZES.withQuality : MAX_SIZES.without);
+  const quality = hasQuality ? turn(QUALITY, size, MAX_QUALITIES) : null;
+  if (quality !== null) {
+    const staysGood =
+      quality < last.quality ? quality >= GOOD_QUALITY.min : quality <= GOOD_QUALITY.max;
+    const isLastChance = !hasFit && tried(QUALITY) === MAX_QUALITIES - 1;
+    if (staysGood || edgePx === null) {
+      return { edgePx: last.edgePx, quality: isLastChance ? MIN_QUALITY : quality };
+    }
   }
-
-  while (!hasFit && last.edgePx > size.min) {
-    last = await measure({
-      ...last,
-      edgePx: Math.max(size.min, Math.round(last.edgePx * STEP_DOWN)),
-    });
-  }
+  if (edgePx !== null) return { edgePx, quality: last.quality };
+  if (hasFit || last.edgePx <= size.min) return null;
+  return { edgePx: Math.max(size.min, Math.round(last.edgePx * STEP_DOWN)), quality: last.quality };
 }

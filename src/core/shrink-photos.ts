@@ -79,11 +79,14 @@ export async function shrinkPhotos(
     const claimFor = totalBytes === null ? null : shareOut(sharers, totalBytes);
     await inLanes(batch, lanes, async (entry) => {
       const claim = claimFor?.(entry.source);
-      const earlier = entry.result.outcome === 'failed' ? null : entry.result.file;
+      const earlier = entry.result.outcome === 'failed' ? null : entry.result;
       const result = await shrink(entry, claim?.shareBytes ?? targetOf(choices), earlier !== null);
       if (!earlier || result.outcome !== 'failed') {
         Object.assign(entry, { result, shareBytes: claim?.shareBytes ?? 0 });
-        if (earlier) await context.discard(earlier.uri);
+      }
+      if (earlier && result.outcome !== 'failed') {
+        result.attempts += earlier.attempts;
+        await context.discard(earlier.file.uri);
       }
       claim?.settle(bytesOf(entry));
       onProgress(entry.index, 1);

@@ -1,10 +1,12 @@
 /** HEIC for the manipulator's double, since sharp's own build has no HEVC decoder. */
+import { createRequire } from 'node:module';
+
 import sharp, { type Sharp } from 'sharp';
 
 /** Upright and colour-managed, as a phone's decoder gives it. */
 export async function decodeHeic(bytes: Buffer, profile: Buffer | undefined): Promise<Sharp> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- 2 MB that few tests need
-  const libheif = require('libheif-js/wasm-bundle');
+  // Loaded late and outside any bundle: it is 2 MB, and needs Node's own TextDecoder.
+  const libheif = createRequire(`${process.cwd()}/`)('libheif-js/wasm-bundle');
   const decoder = new libheif.HeifDecoder();
   const images = decoder.decode(bytes);
   const image = images.find((candidate) => candidate.is_primary());

@@ -1,8 +1,8 @@
+import { Failure } from '@/core/errors';
 import type { PhotoFacts } from '@/core/photo-facts';
-import { longEdgeOf } from '@/core/photo-plan';
+import { longEdgeOf, type Sides } from '@/core/photo-plan';
 
-import { damaged } from '../../media/photo/format';
-import { needsOwnTurn } from '../../media/photo/orientation';
+import { needsOwnTurn, orientationLeft } from '../../media/photo/orientation';
 import { withMetadataOnly } from '../../media/photo/photo-file';
 import { decodeHeic } from './heic';
 
@@ -24,16 +24,16 @@ const JPEG_SCALES = [1, 2, 3, 4, 5, 6];
  * A JPEG can be decoded straight to a fraction of its size, which halves the work of making a
  * smaller copy. Null where that does not help, or where the browser cannot do it.
  */
-async function decodeScaled({ file, facts }: PhotoInput, longEdgePx: number) {
-  // A scale that leaves part of a pixel at the edge would shift the picture.
+async function decodeScaled(file: Blob, sides: Sides, longEdgePx: number, preview: boolean) {
+  // A scale that leaves part of a pixel at the edge would stretch the picture by that much.
+  const isExact = (scale: number) =>
+    (sides.width * scale) % 8 === 0 && (sides.height * scale) % 8 === 0;
   const eighths = JPEG_SCALES.find(
-    (scale) =>
-      (longEdgeOf(facts) * scale) / 8 >= longEdgePx &&
-      (scale === 1 || ((facts.width * scale) % 8 === 0 && (facts.height * scale) % 8 === 0)),
+    (scale) => (longEdgeOf(sides) * scale) / 8 >= longEdgePx && (preview || isExact(scale)),
   );
   if (!eighths || typeof ImageDecoder === 'undefined') return null;
-  const desiredWidth = Math.ceil((facts.width * eighths) / 8);
-  const desiredHeight = Math.ceil((facts.height * eighths) / 8);
+  const desiredWidth = Math.ceil((sides.width * eighths) / 8);
+  const desiredHeight = Math.ceil((sides.height * eighths) / 8);
   const data = await file.arrayBuffer();
   const options = { data, transfer: [data], type: 'image/jpeg', desiredWidth, desiredHeight };
   const decoder = new ImageDecoder(options);
@@ -45,22 +45,24 @@ async function decodeScaled({ file, facts }: PhotoInput, longEdgePx: number) {
   return image;
 }
 
-/** The photo with at least the long edge asked for. A `preview` that it embeds may stand in. */
+/** The photo with at least the long edge asked for. For a `preview`, a rougher one will do. */
 export async function decode(
-  input: PhotoInput,
+  { file, facts, heicDecoderUrl }: PhotoInput,
   longEdgePx: number,
   { preview = false } = {},
 ): Promise<Decoded> {
-  const { file, facts, heicDecoderUrl } = input;
-  const scaled = facts.mimeType === 'image/jpeg' && (await decodeScaled(input, longEdgePx));
+  const scaled =
+    facts.mimeType === 'image/jpeg' && (await decodeScaled(file, facts, longEdgePx, preview));
   if (scaled) return { image: scaled, orientation: 1 };
 
-  const orientation = needsOwnTurn(facts) ? facts.orientation : 1;
-  const blob = orientation === 1 ? file : new Blob([withMetadataOnly(await bytesIn(file), {})]);
-  const image = await createImageBitmap(blob).catch(async (error) => {
+  const blob = needsOwnTurn(facts) ? new Blob([withMetadataOnly(await bytesIn(file), {})]) : file;
+  const image = await createImageBitmap(blob).catch(async (cause) => {
     // Only Safari decodes HEIC itself.
-    if (facts.mimeType !== 'image/heic') throw damaged(error);
-    return decodeHeic(await bytesIn(file), preview ? longEdgePx : Infinity, heicDecoderUrl);
+    if (facts.mimeType === 'image/heic') {
+      return decodeHeic(await bytesIn(file), preview ? longEdgePx : Infinity, heicDecoderUrl);
+    }
+    const reason = 'This photo is damaged, or saved in a way that this browser cannot read.';
+    throw new Failure('Unsupported', reason, { cause });
   });
-  return { image, orientation };
+  return { image, orientation: orientationLeft(facts, image) };
 }

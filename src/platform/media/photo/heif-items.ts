@@ -77,6 +77,7 @@ export function itemsIn(meta: Uint8Array | undefined): { items: Item[]; primary:
     place(2);
     const base = place(widthAt(4));
     for (let extents = place(2); extents > 0; extents--) {
+      if (widthAt(8) === 0 && extents > 1) throw damaged();
       if (iloc[0]) place(widthAt(0));
       const start = base + place(widthAt(12));
       item.extents.push({ start, end: start + place(widthAt(8)) });

@@ -90,6 +90,8 @@ export const heif: Format = {
     const boxes = await topBoxesOf(file);
     const has = (wanted: string) => boxes.some(({ type }) => type === wanted);
     const meta = boxes.find(({ type }) => type === 'meta');
+    if (!meta && has('moov'))
+      throw new Failure('Unsupported', 'This file is a video, not a photo.');
     if (!meta || meta.end > file.size) throw cutShort();
     const { items, primary } = itemsIn(await file.read(meta.start, meta.end));
     if (items.some(({ extents }) => extents.some(({ end }) => end > file.size))) throw cutShort();

@@ -1,6 +1,7 @@
 import type { PhotoFacts } from '@/core/photo-facts';
+import type { Sides } from '@/core/photo-plan';
 
-type Sides = { width: number; height: number };
+import { damaged } from './format';
 
 /** How to set a stored picture upright: mirror it left to right, then turn it clockwise. */
 export const turnFor = (orientation: number): { mirrored: boolean; degrees: number } => ({
@@ -18,3 +19,14 @@ export const turnedSides = ({ width, height }: Sides, orientation: number): Side
  */
 export const needsOwnTurn = ({ mimeType, orientation }: PhotoFacts): boolean =>
   orientation > 1 && (mimeType === 'image/png' || mimeType === 'image/webp');
+
+/**
+ * The orientation that a decoder has left to apply. Not every Android version turns a HEIC or an
+ * AVIF, and the sides show when this one did not. Drawing it as it lies would stretch it.
+ */
+export function orientationLeft(facts: PhotoFacts, decoded: Sides): number {
+  if (needsOwnTurn(facts)) return facts.orientation;
+  if ((decoded.width - decoded.height) * (facts.width - facts.height) >= 0) return 1;
+  if (facts.orientation < 5) throw damaged();
+  return facts.orientation;
+}

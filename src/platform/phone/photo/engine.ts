@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { Failure, isFailure } from '@/core/errors';
 import type { PhotoSource } from '@/core/model';
-import { sidesWithin } from '@/core/photo-plan';
+import { sidesWithin, type Sides } from '@/core/photo-plan';
 import type { PhotoEngine } from '@/core/ports';
 import { idOf, type StoredUri } from '@/core/stored-uri';
 
@@ -35,7 +35,7 @@ function release() {
   held = undefined;
 }
 
-async function pictureAt(source: PhotoSource, sides: { width: number; height: number }) {
+async function pictureAt(source: PhotoSource, sides: Sides) {
   if (held?.uri !== source.sourceUri) {
     release();
     held = { uri: source.sourceUri, whole: await decode(source) };

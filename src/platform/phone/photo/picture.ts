@@ -9,14 +9,13 @@ import {
 import { Platform } from 'react-native';
 
 import type { PhotoSource } from '@/core/model';
+import type { Sides } from '@/core/photo-plan';
 import type { PhotoFormat } from '@/core/ports';
 import { idOf } from '@/core/stored-uri';
 
-import { needsOwnTurn, turnFor } from '../../media/photo/orientation';
+import { needsOwnTurn, orientationLeft, turnFor } from '../../media/photo/orientation';
 import { withMetadataOnly } from '../../media/photo/photo-file';
 import { deleteIfPresent, existingFileAt, prepare } from '../store';
-
-type Sides = { width: number; height: number };
 
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG, webp: SaveFormat.WEBP };
 
@@ -30,33 +29,31 @@ async function render(from: string | ImageRef, edit?: (context: ImageManipulator
   }
 }
 
-function turn(context: ImageManipulatorContext, orientation: number) {
-  const { mirrored, degrees } = turnFor(orientation);
-  if (mirrored) context.flip(FlipType.Horizontal);
-  if (degrees) context.rotate(degrees);
+async function load(source: PhotoSource): Promise<ImageRef> {
+  const file = existingFileAt(source.sourceUri);
+  if (!needsOwnTurn(source)) return render(file.uri);
+  const unturned = prepare(`${idOf(source.sourceUri)}/unturned`);
+  try {
+    unturned.write(withMetadataOnly(await file.bytes(), {}));
+    return await render(unturned.uri);
+  } finally {
+    deleteIfPresent(unturned);
+  }
 }
 
 /** The whole photo, upright. The caller releases it. */
 export async function decode(source: PhotoSource): Promise<ImageRef> {
-  const file = existingFileAt(source.sourceUri);
-  if (needsOwnTurn(source)) {
-    const unturned = prepare(`${idOf(source.sourceUri)}/unturned`);
-    try {
-      unturned.write(withMetadataOnly(await file.bytes(), {}));
-      return await render(unturned.uri, (context) => turn(context, source.orientation));
-    } finally {
-      deleteIfPresent(unturned);
-    }
+  const image = await load(source);
+  try {
+    const { mirrored, degrees } = turnFor(orientationLeft(source, image));
+    // With nothing to change, both platforms hand on the same bitmap.
+    return await render(image, (context) => {
+      if (mirrored) context.flip(FlipType.Horizontal);
+      if (degrees) context.rotate(degrees);
+    });
+  } finally {
+    image.release();
   }
-
-  const image = await render(file.uri);
-  // Not every Android version turns a HEIC or an AVIF. The sides show when this one did not.
-  const liesSideways =
-    source.orientation >= 5 && image.width > image.height !== source.width > source.height;
-  if (!liesSideways) return image;
-  return render(image, (context) => turn(context, source.orientation)).finally(() =>
-    image.release(),
-  );
 }
 
 /** A smaller copy. The caller releases it. */
