@@ -6,7 +6,7 @@ import type { Encoded, VideoAttempt } from './ports';
 import type { ShrinkContext, Shrunk } from './shrink';
 import { shortSide } from './video-picture';
 import { planVideo } from './video-plan';
-import { MAX_RETRIES, planRetry } from './video-retry';
+import { planRetry } from './video-retry';
 
 /** The largest picture that every device's encoder takes. */
 const SAFE_NOTCH = 1080;
@@ -36,7 +36,13 @@ async function checked(
   }
   if (!facts.hasLocation) return file;
 
-  const located = { ...source, ...facts, capturedAt: source.capturedAt, sourceUri: file.uri };
+  const located = {
+    ...source,
+    ...facts,
+    capturedAt: source.capturedAt,
+    sourceUri: file.uri,
+    sourceBytes: file.bytes,
+  };
   const clean = await compressor.cleanVideo(located, newOutputUri(source, 'mp4'), signal);
   await discard(file.uri);
   return clean;
@@ -55,7 +61,7 @@ async function cleanCopy(source: VideoSource, context: ShrinkContext): Promise<E
   });
 }
 
-/** Encodes by the plan, retries while over the target, and keeps the best. */
+/** Encodes by the plan, retries while too large, and keeps the best. */
 export async function shrinkVideo(
   source: VideoSource,
   choices: Choices,
@@ -102,9 +108,9 @@ export async function shrinkVideo(
   attempts++;
   let best = await checked(source, first, attempt.audioKbps > 0, context);
 
-  for (let { bytes } = best; targetBytes !== null && bytes > targetBytes;) {
-    const miss = { attempt, bytes, targetBytes, isLast: attempts === MAX_RETRIES };
-    const retry = attempts <= MAX_RETRIES && planRetry(source, miss, abilities, limits);
+  const goal = { targetBytes, estimatedBytes: plan.estimatedBytes };
+  for (let { bytes } = best; ;) {
+    const retry = planRetry(source, goal, { attempt, bytes, count: attempts }, abilities, limits);
     if (!retry) break;
     attempt = retry;
     const file = await checked(source, await encode(attempt), attempt.audioKbps > 0, context);

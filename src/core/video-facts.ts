@@ -25,6 +25,8 @@ export const videoFacts = v.object({
   fps: v.number(),
   /** Frames come at clearly uneven intervals, as in a screen recording. */
   unevenFrames: v.boolean(),
+  /** Most frames hardly differ from the one before. Absent where that could not be measured. */
+  mostlyStill: v.optional(v.boolean()),
   audio: v.nullable(audioFacts),
   hdr: v.boolean(),
   hasLocation: v.boolean(),

@@ -1,10 +1,12 @@
 import type { VideoSource } from './model';
 import type { VideoAbilities } from './ports';
+import type { VideoFacts } from './video-facts';
 
 export type Picture = { width: number; height: number; fps: number };
 
 /** Short sides, as displayed. */
-const FIRST_ENCODE_NOTCHES = [1080, 720, 480, 360];
+export const LEAST_CHOSEN_NOTCH = 360;
+const FIRST_ENCODE_NOTCHES = [1080, 720, 480, LEAST_CHOSEN_NOTCH];
 const LAST_RESORT_NOTCH = 240;
 /** Smoothness is given up before the picture goes under this. */
 const SMOOTH_NOTCH = 720;
@@ -17,7 +19,7 @@ const HIGH_FPS = 49;
  */
 const SOURCE_BITS_SHARE = 0.6;
 /** Under these bits per pixel a source is taken for a screen recording. */
-const SCREEN_BITS_PER_PIXEL = { evenFrames: 0.02, unevenFrames: 0.08 };
+const SCREEN_BITS_PER_PIXEL = { evenFrames: 0.008, unevenFrames: 0.08 };
 /** Text is lost to scaling long before it is lost to a low bitrate. */
 const SCREEN_BITS_SHARE = 0.1;
 
@@ -57,13 +59,17 @@ function ladder(source: VideoSource, from: Picture, notches: number[], abilities
   ];
 }
 
+const ownBitsPerPixel = (source: VideoFacts) =>
+  (source.sourceBitrateKbps * 1000) / pixelsPerSecond(source);
+
+export const isScreenRecording = (source: VideoFacts): boolean =>
+  source.mostlyStill ||
+  ownBitsPerPixel(source) <
+    SCREEN_BITS_PER_PIXEL[source.unevenFrames ? 'unevenFrames' : 'evenFrames'];
+
 function neededBitsPerPixel(source: VideoSource, abilities: VideoAbilities): number {
-  const own = (source.sourceBitrateKbps * 1000) / pixelsPerSecond(source);
-  const screen = own < SCREEN_BITS_PER_PIXEL[source.unevenFrames ? 'unevenFrames' : 'evenFrames'];
-  return Math.min(
-    abilities.minBitsPerPixel,
-    own * (screen ? SCREEN_BITS_SHARE : SOURCE_BITS_SHARE),
-  );
+  const share = isScreenRecording(source) ? SCREEN_BITS_SHARE : SOURCE_BITS_SHARE;
+  return Math.min(abilities.minBitsPerPixel, ownBitsPerPixel(source) * share);
 }
 
 /** The largest picture within the cap that this bitrate can fill well. */

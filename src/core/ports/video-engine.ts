@@ -1,7 +1,7 @@
 import type { VideoSource } from '../model';
 import type { StoredUri } from '../stored-uri';
 import type { AudioFacts, VideoFacts } from '../video-facts';
-import type { PickedFile } from './device';
+import type { OpenFile, PickedFile } from './device';
 import type { Encoded } from './encoded';
 
 /** What an engine can do. The plan and the estimate are built from it. */
@@ -47,4 +47,9 @@ export type VideoEngine = {
   cleanVideo(source: VideoSource, outputUri: StoredUri, signal: AbortSignal): Promise<Encoded>;
   /** Writes an upright JPEG of an early frame, at list size. */
   writeVideoThumbnail(uri: StoredUri, outputUri: StoredUri): Promise<void>;
+  /**
+   * Opens the frame shown at a time, upright and at full size, as a picture. Absent where the
+   * player reads all that the engine does.
+   */
+  openVideoFrame?(source: VideoSource, seconds: number): Promise<OpenFile>;
 };

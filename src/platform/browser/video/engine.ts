@@ -2,10 +2,13 @@ import type { VideoEngine } from '@/core/ports';
 import { extensionOf, idOf, type StoredUri } from '@/core/stored-uri';
 
 import { fileAt, files } from '../files';
+import { asFailure, createStoredFile, writeWhole } from '../opfs';
 import { bridgeTo } from '../worker-bridge';
-import { AUDIO_KBPS } from './settings';
 import type { VideoWorker } from './video.worker';
 
+const AUDIO_KBPS = 96;
+const THUMBNAIL = { seconds: 0, longEdgePx: 480, quality: 0.8 };
+const FULL_FRAME = { longEdgePx: Infinity, quality: 0.97 };
 const REMOVE_RETRY_MS = 10;
 const REMOVE_TRIES = 300;
 
@@ -35,7 +38,7 @@ async function writing<Result>(uri: StoredUri, work: Promise<Result>): Promise<R
     return await work;
   } catch (error) {
     await removePartial(uri);
-    throw error;
+    throw asFailure(error);
   }
 }
 
@@ -68,6 +71,16 @@ export const videoEngine: VideoEngine = {
   },
 
   async writeVideoThumbnail(sourceUri, uri) {
-    await writing(uri, reader.call('thumbnail', { file: await fileAt(sourceUri), uri }));
+    const jpeg = await reader.call('still', { file: await fileAt(sourceUri), ...THUMBNAIL });
+    await writing(
+      uri,
+      createStoredFile(uri).then((stored) => writeWhole(stored, jpeg)),
+    );
+  },
+
+  async openVideoFrame({ sourceUri }, seconds) {
+    const input = { file: await fileAt(sourceUri), seconds, ...FULL_FRAME };
+    const url = URL.createObjectURL(await reader.call('still', input));
+    return { url, close: () => URL.revokeObjectURL(url) };
   },
 };

@@ -1,11 +1,14 @@
-import { VideoSampleSink } from 'mediabunny';
+import { VideoSample } from 'mediabunny';
 
 import { Failure } from '@/core/errors';
 import type { VideoFacts } from '@/core/video-facts';
 import type { OpenVideo } from '@/platform/media/video/open-video';
 import { describeVideo } from '@/platform/media/video/read-facts';
 
-const THUMBNAIL_PX = 480;
+import { framePreparer } from './frame-preparer';
+import { findDecoder } from './hevc-decoder';
+import { frameSink } from './picture-frames';
+
 const CODEC_NAMES: Record<string, string> = {
   avc: 'H.264',
   mp4v: 'MPEG-4 Part 2',
@@ -14,30 +17,44 @@ const CODEC_NAMES: Record<string, string> = {
   prores: 'ProRes',
 };
 
-async function refuseUndecodable({ picture: { track } }: OpenVideo): Promise<void> {
+export async function requireDecoder({ picture: { track } }: OpenVideo): Promise<void> {
   if (typeof VideoEncoder === 'undefined') {
     throw new Failure('Unsupported', 'This browser cannot compress video. Try a newer one.');
   }
-  if (await track.canDecode()) return;
+  if (await findDecoder(track)) return;
   const codec = String((await track.getCodec()) ?? (await track.getInternalCodecId()));
   const name = CODEC_NAMES[codec] ?? codec.replace(/^V_/, '').toUpperCase();
   throw new Failure('Unsupported', `This browser cannot decode this video’s format (${name}).`);
 }
 
 export async function probe(video: OpenVideo): Promise<VideoFacts> {
-  await refuseUndecodable(video);
   const facts = await describeVideo(video);
   const undecodable = !(await video.sound?.track.canDecode());
   return { ...facts, audio: facts.audio && { ...facts.audio, undecodable } };
 }
 
-export async function drawThumbnail({ picture: { track, spans } }: OpenVideo): Promise<Blob> {
-  const frame = await new VideoSampleSink(track).getSample(spans[0]?.from ?? 0);
-  if (!frame) throw new Failure('Unsupported');
+export type Still = { seconds: number; longEdgePx: number; quality: number };
+
+/** An upright JPEG of the frame that is shown at a time. */
+export async function drawStill(
+  { picture: { track, spans } }: OpenVideo,
+  { seconds, longEdgePx, quality }: Still,
+): Promise<Blob> {
+  const { from, to, at } = spans.findLast((span) => span.at <= seconds) ?? spans[0]!;
+  const time = Math.max(from, Math.min(from + seconds - at, to - 0.001));
+  const sample = await frameSink(track).getSample(time);
+  if (!sample) throw new Failure('Unsupported');
   const [width, height] = [await track.getDisplayWidth(), await track.getDisplayHeight()];
-  const scale = Math.min(1, THUMBNAIL_PX / Math.max(width, height));
+  const scale = Math.min(1, longEdgePx / Math.max(width, height));
   const canvas = new OffscreenCanvas(Math.ceil(width * scale), Math.ceil(height * scale));
+  // Through the encoder's own path, so that HDR looks as it will in the result.
+  const prepare = framePreparer(sample.visibleRect, await track.hasHighDynamicRange());
+  const frame = new VideoSample(await prepare(sample), {
+    rotation: sample.rotation,
+    flip: sample.flip,
+  });
   frame.drawWithFit(canvas.getContext('2d')!, { fit: 'fill' });
   frame.close();
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
+  sample.close();
+  return canvas.convertToBlob({ type: 'image/jpeg', quality });
 }

@@ -1,10 +1,12 @@
 import { EncodedPacket, EncodedVideoPacketSource } from 'mediabunny';
 
 import { Failure } from '@/core/errors';
+import { isScreenRecording } from '@/core/video-picture';
 import { bytesAt } from '@/core/video-plan';
 
+import { framePreparer } from './frame-preparer';
 import { h264Config } from './h264-config';
-import { framePreparer, playedFrames } from './picture-frames';
+import { playedFrames } from './picture-frames';
 import { MOST_OVER_PLAN, rateAim } from './rate-aim';
 import type { Transcode } from './transcode';
 
@@ -42,6 +44,8 @@ export async function addPicture(job: Transcode, soundBytes: () => number) {
     rotation % 180 ? { ...attempt, width: attempt.height, height: attempt.width } : attempt;
   const config = await h264Config(stored, attempt.videoKbps * MOST_OVER_PLAN);
   if (!config) throw new Failure('Unsupported', 'This browser cannot write H.264 at this size.');
+  // Gains text over 4 dB, and would make camera footage overshoot.
+  const contentHint = isScreenRecording(job.source) ? 'text' : undefined;
   const target = new EncodedVideoPacketSource('avc');
   output.addVideoTrack(target, { rotation, flip });
 
@@ -73,12 +77,12 @@ export async function addPicture(job: Transcode, soundBytes: () => number) {
     encoder.ondequeue = () => wake();
 
     try {
-      const prepare = framePreparer(job, stored);
-      for await (const timed of playedFrames(job)) {
-        const frame = await prepare(timed);
-        timed.sample.close();
-        const { bitrate, keyFrame } = aim.next(timed.timeS);
-        if (bitrate) encoder.configure({ ...config!, bitrate });
+      const prepare = framePreparer(stored, job.source.hdr);
+      for await (const sample of playedFrames(job)) {
+        const frame = await prepare(sample);
+        sample.close();
+        const { bitrate, keyFrame } = aim.next(sample.timestamp);
+        if (bitrate) encoder.configure({ ...config!, contentHint, bitrate });
         encoder.encode(frame, { keyFrame });
         frame.close();
         while (!failure && encoder.encodeQueueSize >= QUEUED_FRAMES) {

@@ -4,24 +4,24 @@ import type { VideoAttempt } from '@/core/ports';
 import type { StoredUri } from '@/core/stored-uri';
 import type { VideoFacts } from '@/core/video-facts';
 import { copyClean } from '@/platform/media/video/copy-clean';
-import { withVideo } from '@/platform/media/video/open-video';
+import { withVideo, type OpenVideo } from '@/platform/media/video/open-video';
 import { writeVideo, type WriteOptions } from '@/platform/media/video/write-video';
 
-import { createStoredFile, writeWhole } from '../opfs';
 import { serve } from '../worker-server';
-import { drawThumbnail, probe } from './inspect';
+import { drawStill, probe, requireDecoder, type Still } from './inspect';
 import { transcode } from './transcode';
 import { bytesOf, withNewFile } from './worker-files';
 
 type Task = { file: File; uri: StoredUri };
 
-const api = {
-  probe: (file: File) => withVideo(bytesOf(file), probe),
+const withDecodable = <Result>(file: File, task: (video: OpenVideo) => Promise<Result>) =>
+  withVideo(bytesOf(file), (video) => requireDecoder(video).then(() => task(video)));
 
-  thumbnail: async ({ file, uri }: Task) => {
-    const jpeg = await withVideo(bytesOf(file), drawThumbnail);
-    await writeWhole(await createStoredFile(uri), jpeg);
-  },
+const api = {
+  probe: (file: File) => withDecodable(file, probe),
+
+  still: ({ file, ...still }: { file: File } & Still) =>
+    withDecodable(file, (video) => drawStill(video, still)),
 
   clean: ({ file, uri, ...options }: Task & WriteOptions) =>
     withNewFile(uri, (target) => copyClean(bytesOf(file), target, options)),
@@ -30,7 +30,7 @@ const api = {
     { file, uri, source, attempt }: Task & { source: VideoFacts; attempt: VideoAttempt },
     onProgress: (fraction: number) => void,
   ) =>
-    withVideo(bytesOf(file), (video) =>
+    withDecodable(file, (video) =>
       withNewFile(uri, (target) =>
         writeVideo(target, { extension: 'mp4', capturedAt: source.capturedAt }, (output) =>
           transcode({ video, source, attempt, output }, onProgress),

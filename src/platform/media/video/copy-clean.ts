@@ -15,6 +15,11 @@ import { writeVideo, type WriteOptions } from './write-video';
 
 type Lane = { packets: AsyncGenerator<EncodedPacket>; add(packet: EncodedPacket): Promise<void> };
 
+export type CopyOptions = WriteOptions & {
+  /** States another shape for the picture, before rotation. Its pixels stay as they are. */
+  shownAs?: { width: number; height: number };
+};
+
 const cannotCopy = () => new Failure('Unsupported', 'This video cannot be copied without loss.');
 
 /** The packets that a track needs to play, on the output's clock. */
@@ -38,18 +43,27 @@ export async function* packetsOf({ track, spans: [span, ...more] }: Playing<Inpu
   }
 }
 
-async function addLanes({ picture, sound }: OpenVideo, output: Output): Promise<Lane[]> {
+async function addLanes(
+  { picture, sound }: OpenVideo,
+  output: Output,
+  { shownAs }: CopyOptions,
+): Promise<Lane[]> {
   const codecs = output.format.getSupportedCodecs();
   const videoCodec = await picture.track.getCodec();
   const videoConfig = await picture.track.getDecoderConfig();
   if (!videoCodec || !videoConfig || !codecs.includes(videoCodec)) throw cannotCopy();
+  const shape = shownAs && {
+    displayAspectWidth: shownAs.width,
+    displayAspectHeight: shownAs.height,
+  };
+  const shaped = { ...videoConfig, ...shape };
   const frames = new EncodedVideoPacketSource(videoCodec);
   output.addVideoTrack(frames, {
     rotation: await picture.track.getRotation(),
     flip: await picture.track.getFlip(),
   });
   const lanes: Lane[] = [
-    { packets: packetsOf(picture), add: (p) => frames.add(p, { decoderConfig: videoConfig }) },
+    { packets: packetsOf(picture), add: (p) => frames.add(p, { decoderConfig: shaped }) },
   ];
   if (!sound) return lanes;
 
@@ -88,11 +102,11 @@ async function interleave(lanes: Lane[], signal?: AbortSignal): Promise<void> {
 export function copyClean(
   source: ReadableBytes,
   target: Omit<WritableBytes, 'size'>,
-  options: WriteOptions,
+  options: CopyOptions,
 ): Promise<number> {
   return withVideo(source, (video) =>
     writeVideo(target, options, async (output) => {
-      const lanes = await addLanes(video, output);
+      const lanes = await addLanes(video, output, options);
       await output.start();
       await interleave(lanes, options.signal);
     }),

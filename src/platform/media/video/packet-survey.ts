@@ -9,12 +9,19 @@ export type Survey = {
   packetsPerS: number;
   /** The share of the time that is spent in gaps well over the usual one. */
   stalledShare: number;
+  /** Three packets in four are no larger than this. */
+  commonBytes: number;
 };
 
 const WINDOWS = 8;
 const WINDOW_S = 1.5;
 /** One dropped frame doubles a gap, and cameras do drop frames; a still screen waits longer. */
 const STALL_GAPS = 2.5;
+
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+const quantile = (values: number[], share: number) =>
+  [...values].sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
 
 /** A larger file is sampled, so that it opens as quickly as a small one. */
 export const isSurveyedWhole = ({ durationS, file }: OpenVideo): boolean =>
@@ -36,7 +43,7 @@ export async function surveyPackets(
       });
 
   const gaps: number[] = [];
-  let bytes = 0;
+  const sizes: number[] = [];
   for (const { start, end } of windows) {
     const times: number[] = [];
     const first = (await sink.getPacket(start, options)) ?? undefined;
@@ -48,19 +55,19 @@ export async function surveyPackets(
         if (packet.timestamp >= end + 0.5) break;
       } else if (packet.timestamp >= (first?.timestamp ?? start)) {
         times.push(packet.timestamp);
-        bytes += packet.byteLength;
+        sizes.push(packet.byteLength);
       }
     }
     times.sort((a, b) => a - b);
     times.forEach((time, at) => gaps.push((times[at + 1] ?? stop) - time));
   }
 
-  const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
   const seconds = sum(gaps) || video.durationS;
-  const usual = gaps.sort((a, b) => a - b)[gaps.length >> 1] ?? 0;
+  const usual = quantile(gaps, 0.5);
   return {
-    kbps: (bytes * 8) / seconds / 1000,
+    kbps: (sum(sizes) * 8) / seconds / 1000,
     packetsPerS: gaps.length / seconds,
     stalledShare: sum(gaps.filter((gap) => gap > usual * STALL_GAPS)) / seconds,
+    commonBytes: quantile(sizes, 0.75),
   };
 }

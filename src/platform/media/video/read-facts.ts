@@ -8,6 +8,8 @@ import { withVideo, type OpenVideo } from './open-video';
 import { isSurveyedWhole, surveyPackets } from './packet-survey';
 
 const UNEVEN_STALLED_SHARE = 0.1;
+/** Camera footage stays over 0.012 even when starved of bits; a still screen is under 0.003. */
+const STILL_BITS_PER_PIXEL = 0.005;
 /** A device with no clock set writes the start of 1904 or 1970. */
 const EARLIEST_CAPTURE = Date.UTC(1971, 0);
 
@@ -47,16 +49,19 @@ export async function describeVideo(video: OpenVideo): Promise<VideoFacts> {
   const { file, input, mp4, picture } = video;
   const tags = await input.getMetadataTags();
   const frames = await surveyPackets(video, picture);
+  const width = await picture.track.getDisplayWidth();
+  const height = await picture.track.getDisplayHeight();
   const remaining = isSurveyedWhole(video) ? 0 : await remainingKbps(video);
   return {
     kind: 'video',
     mimeType: (await input.getFormat()).mimeType,
-    width: await picture.track.getDisplayWidth(),
-    height: await picture.track.getDisplayHeight(),
+    width,
+    height,
     durationMs: Math.max(1, Math.round(video.durationS * 1000)),
     sourceBitrateKbps: remaining > 0 ? remaining : frames.kbps,
     fps: frames.packetsPerS,
     unevenFrames: frames.stalledShare > UNEVEN_STALLED_SHARE,
+    mostlyStill: frames.commonBytes * 8 < width * height * STILL_BITS_PER_PIXEL,
     audio: await audioFacts(video),
     hdr: await picture.track.hasHighDynamicRange(),
     hasLocation: mp4

@@ -1,0 +1,4 @@
+declare module '@yume-chan/libde265/libde265.wasm' {
+  const url: string;
+  export default url;
+}

@@ -1,2 +1,0 @@
-/** Shared by the page and the worker, so this file imports nothing. */
-export const AUDIO_KBPS = 96;
