@@ -107,17 +107,15 @@ export async function shrinkPhoto(
     edgePx: choices.maxLongEdgePx ?? fullEdgePx,
     quality: choices.quality ?? CONVERSION_QUALITY,
   };
-  let file = await (targetBytes === null ? encode(chosen) : search(targetBytes));
-  // A PNG that only stands in for JPEG may not shrink at all. WebP keeps transparency too.
-  const isStandIn = format === 'png' && choices.outputFormat === 'jpeg' && targetBytes === null;
-  if (
-    isStandIn &&
-    file.bytes >= source.sourceBytes &&
-    compressor.photoAbilities.formats.includes('webp')
-  ) {
+  const make = () => (targetBytes === null ? encode(chosen) : search(targetBytes));
+  let file = await make();
+  // A PNG that only stands in for JPEG may not shrink enough. WebP keeps transparency too.
+  const isStandIn = format === 'png' && choices.outputFormat === 'jpeg';
+  const fallsShort = file.bytes > (targetBytes ?? source.sourceBytes - 1);
+  if (isStandIn && fallsShort && compressor.photoAbilities.formats.includes('webp')) {
     await context.discard(file.uri);
     format = 'webp';
-    file = await encode(chosen);
+    file = await make();
   }
   if (file.bytes < source.sourceBytes) return end('smaller', file);
 
