@@ -43,17 +43,17 @@ function pictureOptions(os: PhoneOs, { from, width, height, videoKbps, patched }
   const rate = Math.round(videoKbps * 1000);
   const platform =
     os === 'ios'
-      ? `-r 30 -maxrate ${rate * 2}`
-      : `-vsync vfr -enc_time_base 1:90000 -maxrate ${rate} -x264-params nal-hrd=cbr:bframes=0`;
+      ? `-r 30 -maxrate ${rate * 2} -bufsize ${rate}`
+      : `-vsync vfr -enc_time_base 1:90000 -maxrate ${rate} -bufsize ${rate >> 2} -bf 0 -nal-hrd cbr`;
   return words(
-    `-map 0:${video.index} -vf ${filters},setsar=1,format=yuv420p ${patched ? BT709 : ''} ` +
-      `-c:v libx264 -preset superfast -g 30 -b:v ${rate} -bufsize ${rate} ${platform}`,
+    `-map 0:${video.index} -vf ${filters},setsar=0,format=yuv420p ${patched ? BT709 : ''} ` +
+      `-c:v libx264 -preset superfast -g 30 -b:v ${rate} ${platform}`,
   );
 }
 
 function soundOptions({ audio }: Transcode) {
   if (audio === 'none') return [];
-  const codec = audio === 'copy' ? 'copy' : `aac -b:a ${audio}k -ac 2 -ar 44100`;
+  const codec = audio === 'copy' ? 'copy' : `aac -b:a ${audio}k -ac 2 -ar 44100 -rematrix_maxval 1`;
   return words(`-map 0:a:0? -c:a ${codec}`);
 }
 

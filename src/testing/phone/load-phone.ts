@@ -21,7 +21,7 @@ function bundle(): string {
     alias: Object.fromEntries(aliases.map(([name, double]) => [name, here(double)])),
     inject: [here('hermes-globals')],
     tsconfigRaw: { compilerOptions: { baseUrl: __dirname, paths: { '@/*': ['../../*'] } } },
-    external: ['sharp', 'expo/virtual/streams.js'],
+    external: ['sharp', 'libheif-js', 'expo/virtual/streams.js'],
     platform: 'node',
     bundle: true,
     write: false,

@@ -6,8 +6,8 @@ import { Failure, isFailure, stopIfAborted } from '@/core/errors';
 import type { VideoEngine } from '@/core/ports';
 import { extensionOf, idOf, type StoredUri } from '@/core/stored-uri';
 import { bytesAt } from '@/core/video-plan';
+import { extensionFor } from '@/utils/mime-types';
 
-import type { WritableBytes } from '../../media/bytes';
 import {
   deleteIfPresent,
   existingFileAt,
@@ -17,7 +17,7 @@ import {
   withBytes,
 } from '../store';
 import { videoAbilities } from './abilities';
-import { finishOutput } from './finish-output';
+import { finishOutput, hasShapeOf } from './finish-output';
 import { encodeNatively } from './native-encoder';
 import { writeThumbnail } from './thumbnail';
 
@@ -26,7 +26,6 @@ const loadContainer = () => import('./container');
 const IOS_READS = ['video/mp4', 'video/quicktime'];
 /** The library's Android muxer writes 32-bit offsets, which end at 4.29 GB. */
 const ANDROID_MAX_BYTES = 4 * GB;
-const MAX_BUSY_MS = 50;
 
 /** Leaves nothing at `uri` unless the task succeeds. */
 async function writing<T>(uri: StoredUri, task: (target: File) => Promise<T>): Promise<T> {
@@ -37,20 +36,6 @@ async function writing<T>(uri: StoredUri, task: (target: File) => Promise<T>): P
     deleteIfPresent(folderFor(idOf(uri)));
     throw failure;
   }
-}
-
-/** File handles are synchronous, so without pauses a long copy would freeze Cancel too. */
-function withPauses(file: WritableBytes): Omit<WritableBytes, 'size'> {
-  let busySince = Date.now();
-  return {
-    read: file.read,
-    async write(position, bytes) {
-      await file.write(position, bytes);
-      if (Date.now() - busySince < MAX_BUSY_MS) return;
-      await new Promise((resolve) => setTimeout(resolve));
-      busySince = Date.now();
-    },
-  };
 }
 
 function refuseIfTooLarge(bytes: number): void {
@@ -87,21 +72,28 @@ export const videoEngine: VideoEngine = {
         },
       );
       refuseIfTooLarge(target.size);
-      const sides = await withBytes(target, (file) => finishOutput(file, source, attempt, signal));
+      const made = await withBytes(target, (file) => finishOutput(file, source, signal));
+      const sides = hasShapeOf(made, attempt)
+        ? made
+        : await (await loadContainer()).restateShape(target, source, signal);
       stopIfAborted(signal);
       // The library reports no end.
       onProgress(1);
       return { uri: attempt.outputUri, bytes: target.size, ...sides };
     }),
 
-  cleanVideo: ({ sourceUri, capturedAt, width, height }, uri, signal) =>
+  cleanVideo: ({ sourceUri, mimeType, hasLocation, capturedAt, width, height }, uri, signal) =>
     writing(uri, async (target) => {
-      const { copyClean } = await loadContainer();
-      const options = { extension: extensionOf(uri), capturedAt, signal };
-      const bytes = await withBytes(existingFileAt(sourceUri), (from) =>
-        withBytes(target, (to) => copyClean(from, withPauses(to), options)),
-      );
-      return { uri, bytes, width, height };
+      const { remux } = await loadContainer();
+      const input = existingFileAt(sourceUri);
+      const extension = extensionOf(uri);
+      await remux(input, target, { extension, capturedAt, signal }).catch((error) => {
+        // A phone takes old formats, such as 3GP, that mediabunny cannot copy.
+        const isFineAsItIs = !hasLocation && extensionFor(mimeType) === extension;
+        if (!isFineAsItIs || !isFailure(error, 'Unsupported')) throw error;
+        return input.copy(target, { overwrite: true });
+      });
+      return { uri, bytes: target.size, width, height };
     }),
 
   writeVideoThumbnail: (uri, outputUri) =>

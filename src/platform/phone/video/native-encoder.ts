@@ -60,6 +60,9 @@ async function keep(resultUri: string, { source, target }: EncoderJob): Promise<
   await result.move(target);
 }
 
+/** A file that escapes, as the encoder renames it, goes with the next sweep. */
+const sweep = () => sweepEncoderFiles().catch(() => {});
+
 /** Android has one flag for all encodes: starting one would revive another that was cancelled. */
 const encoding = inTurn();
 
@@ -83,12 +86,12 @@ export function encodeNatively(job: EncoderJob): Promise<void> {
       } catch (error) {
         failure = failureFor(error);
       }
-      await sweepEncoderFiles();
+      await sweep();
       if (signal.aborted) reject(new Failure('Cancelled'));
       else if (failure) reject(failure);
       else resolve();
       // An encoder that is still stopping may write once more.
-      await stopped?.then(sweepEncoderFiles);
+      await stopped?.then(sweep);
     }).catch((error) => reject(failureFor(error)));
   });
 }

@@ -1,0 +1,2 @@
+/** Stands for expo-asset where the engines are bundled without Metro. */
+export const Asset = { fromModule: () => ({ uri: 'unused' }) };
