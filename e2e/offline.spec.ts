@@ -1,4 +1,4 @@
-import { appendFileSync, cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { appendFileSync, cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
@@ -33,6 +33,14 @@ test('check 11: once loaded, Snug compresses and reloads with the network off', 
   expect(await snug.compress()).toBeNull();
   await page.goto(server.url);
   await expect(snug.shown('recent-job')).toHaveCount(2);
+
+  const decoders = readdirSync(DIST, { recursive: true, encoding: 'utf8' }).filter((name) =>
+    name.endsWith('.wasm'),
+  );
+  expect(decoders).not.toEqual([]);
+  for (const name of decoders) {
+    expect(await page.evaluate(async (url) => (await fetch(url)).ok, `/${name}`)).toBe(true);
+  }
 
   // A data URL's origin is "null".
   expect([...origins].filter((origin) => origin !== 'null')).toEqual([server.url]);

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Label } from '@/components/label';
 import { Screen } from '@/components/screen';
@@ -16,7 +16,8 @@ export function CompareScreen({ item, output, onClose }: Props) {
   const saved = `${percentSaved(item.sourceBytes, output.outputBytes)}% saved`;
   return (
     <Screen fixed wide header={<TopBar title={item.fileName} leave="Close" onLeave={onClose} />}>
-      <View style={styles.body}>
+      {/* It scrolls only when large text leaves the pictures too little room. */}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
         <ComparePreview item={item} output={output} />
         <View style={styles.figures}>
           <Label variant="detailStrong" centred>
@@ -26,12 +27,12 @@ export function CompareScreen({ item, output, onClose }: Props) {
             {saved} · {formatSides(item)} → {formatSides(output)}
           </Label>
         </View>
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: space.sm, paddingTop: space.xs, paddingBottom: space.md },
+  body: { flexGrow: 1, gap: space.sm, paddingTop: space.xs, paddingBottom: space.md },
   figures: { paddingHorizontal: space.md },
 });

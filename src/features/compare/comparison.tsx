@@ -17,7 +17,7 @@ export type ComparisonProps<Item = VideoSource | PhotoSource> = {
   onExpand?: () => void;
 };
 
-type Shown = Pick<OpenSide, 'trouble'> & { picture: ReactNode; label?: string };
+type Shown = Pick<OpenSide, 'trouble'> & { picture: ReactNode; label?: string; note?: string };
 type Props = Omit<ComparisonProps, 'output'> & {
   before: Shown;
   after: Shown;
@@ -44,6 +44,7 @@ const REASONS = {
 export function Comparison({ item, onExpand, before, after, controls }: Props) {
   const [mode, setMode] = useState<Mode>(onExpand && item.kind === 'video' ? 'pair' : 'split');
   const inset = !onExpand && styles.column;
+  const note = before.trouble ? REASONS.before[before.trouble] : before.note;
 
   if (after.trouble) {
     return (
@@ -67,10 +68,10 @@ export function Comparison({ item, onExpand, before, after, controls }: Props) {
         after={after.picture}
         onExpand={onExpand}
       />
-      {(controls || before.trouble) && (
+      {(controls || note) && (
         <View style={inset}>
           {controls}
-          {before.trouble && <Notice kind="info" text={REASONS.before[before.trouble]} />}
+          {note && <Notice kind="info" text={note} />}
         </View>
       )}
     </View>
@@ -78,7 +79,7 @@ export function Comparison({ item, onExpand, before, after, controls }: Props) {
 }
 
 const styles = StyleSheet.create({
-  whole: { flex: 1, justifyContent: 'center', gap: space.sm },
+  whole: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
   empty: { flex: 1, justifyContent: 'center' },
   column: {
     width: '100%',

@@ -105,7 +105,7 @@ export function Stage({ pixels, mode, before, after, beforeLabel, onExpand }: Pr
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, minHeight: 140 },
   unseen: { opacity: 0 },
   surface: { flex: 1, overflow: 'hidden' },
   expand: {

@@ -6,6 +6,7 @@ import { useSnug } from '@/hooks/use-snug';
 
 import { Comparison, type ComparisonProps } from './comparison';
 import { createPlayback, type Side } from './playback';
+import { StillPicture } from './still-picture';
 import { timelineOf } from './timeline';
 import { Transport } from './transport';
 import { useSide, type OpenSide } from './use-side';
@@ -15,7 +16,7 @@ import { VideoPicture } from './video-picture';
 const positions = new Map<string, number>();
 
 export function VideoComparison({ item, output, onExpand }: ComparisonProps<VideoSource>) {
-  const { files } = useSnug().services;
+  const { files, compressor } = useSnug().services;
   const before = useSide(item.sourceUri, (uri) => files.open(uri));
   const after = useSide(output.outputUri, (uri) => files.open(uri));
   const timeline = timelineOf(item);
@@ -43,11 +44,21 @@ export function VideoComparison({ item, output, onExpand }: ComparisonProps<Vide
     ),
   });
 
+  const { openVideoFrame } = compressor;
+  const stills = before.trouble === 'unreadable' &&
+    openVideoFrame && {
+      trouble: null,
+      note: 'This browser cannot play the original, so it shows when paused.',
+      picture: isFocused && (
+        <StillPicture playback={playback} openFrame={(seconds) => openVideoFrame(item, seconds)} />
+      ),
+    };
+
   return (
     <Comparison
       item={item}
       onExpand={onExpand}
-      before={shown('before', 'Original video', before)}
+      before={stills || shown('before', 'Original video', before)}
       after={shown('after', 'Compressed video', after)}
       controls={<Transport playback={playback} timeline={timeline} durationMs={item.durationMs} />}
     />
