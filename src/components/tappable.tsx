@@ -4,7 +4,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** Anything that can be pressed. It dims while it is, and when it cannot be. */

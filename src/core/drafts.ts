@@ -116,5 +116,11 @@ export function createDrafts(services: Services, state: StateStore, housekeeping
     return draft;
   }
 
-  return { pick, pickBundledVideo, reopen, close: () => setDraft(null) };
+  return {
+    pick,
+    pickBundledVideo,
+    reopen,
+    close: () => setDraft(null),
+    forgetProblem: () => state.setState({ pickProblem: null }),
+  };
 }

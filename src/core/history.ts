@@ -48,15 +48,22 @@ export function parseHistory(text: string): History {
   }));
 }
 
+/** JSON writes NaN as null, and one such figure would make the whole file unreadable. */
+const finite = (_key: string, value: unknown) =>
+  typeof value === 'number' && !Number.isFinite(value) ? 0 : value;
+
 export function serialiseHistory(history: History): string {
   const entries = history.flatMap((record) => record.entries);
-  return JSON.stringify({
-    version: 1,
-    jobs: history.map((record) => record.job),
-    settings: history.map((record) => record.settings),
-    items: entries.map((entry) => entry.item),
-    outputs: entries.flatMap((entry) => entry.output ?? []),
-  } satisfies v.InferOutput<typeof stored>);
+  return JSON.stringify(
+    {
+      version: 1,
+      jobs: history.map((record) => record.job),
+      settings: history.map((record) => record.settings),
+      items: entries.map((entry) => entry.item),
+      outputs: entries.flatMap((entry) => entry.output ?? []),
+    } satisfies v.InferOutput<typeof stored>,
+    finite,
+  );
 }
 
 export const findRecord = (history: History, jobId: string): JobRecord | undefined =>

@@ -93,7 +93,9 @@ export function createHousekeeping(services: Services, state: StateStore, keeper
     }
     await historyFile.deleteSetAside();
     state.setState({ historySetAside: false });
-    if (state.getState().run?.status !== 'running' && (await lifecycle.isAlone())) await sweep();
+    if (!(await lifecycle.isAlone())) return;
+    const { run, picking } = state.getState();
+    if (run?.status !== 'running' && !picking) await sweep();
   }
 
   return { remove, release, keepSources, sweep, clearHistory };

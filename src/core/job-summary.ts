@@ -26,17 +26,19 @@ export function titleOf({ entries }: JobRecord): string {
 
 /** Before and after, over the entries that did not fail. No figure contradicts `targetBytes`. */
 export function sizesOf(entries: Entry[], targetBytes: number | null) {
-  let [before, after, gained] = [0, 0, false];
+  let [before, after] = [0, 0];
+  const outcomes = new Set<Output['outcome']>();
   for (const { item, output } of entries) {
     if (!output || output.outcome === 'failed') continue;
     before += item.sourceBytes;
     after += output.outputBytes;
-    gained ||= output.outcome === 'smaller';
+    outcomes.add(output.outcome);
   }
   const [from, to] = [formatBytes(before), formatBytesAgainst(after, targetBytes)];
+  const gained = outcomes.has('smaller');
+  const changed = gained || (outcomes.has('already-fits') && from !== to);
   return {
-    afterBytes: after,
-    text: gained || from !== to ? `${from} → ${to}` : to,
+    text: changed ? `${from} → ${to}` : formatBytesAgainst(before, targetBytes),
     percentSaved: gained ? percentSaved(before, after) : 0,
   };
 }

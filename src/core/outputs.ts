@@ -86,8 +86,11 @@ export function createOutputs(
     return report;
   }
 
+  /** In a browser that cannot share, a download is the one way for a clean copy to get out. */
   async function share(entries: Deliverable[]): Promise<void> {
-    await sharer?.share(await Promise.all(entries.map(requireFile)));
+    const uris = await Promise.all(entries.map(requireFile));
+    if (sharer) await sharer.share(uris);
+    else if (saver.type === 'downloads') await saver.download(uris);
     await record(entries, { sharedAt: new Date().toISOString() });
   }
 

@@ -192,6 +192,12 @@ describe('the history', () => {
     expect(fileIds()).toEqual(ownedIds(record));
   });
 
+  test('stays readable when a probe gives a figure that is no number', async () => {
+    device.encoder.facts = { fps: NaN };
+    await finish(await launch());
+    expect((await launch()).state.getState().history).toHaveLength(1);
+  });
+
   test('cleared while a job runs keeps that job', async () => {
     const snug = await launch();
     await finish(snug);

@@ -33,7 +33,12 @@ export function HomeScreen() {
   const recent = history.filter(hasResult);
 
   // However the user came back, what they had picked is no longer needed.
-  useFocusEffect(useCallback(() => void drafts.close(), [drafts]));
+  useFocusEffect(
+    useCallback(() => {
+      drafts.close();
+      return drafts.forgetProblem;
+    }, [drafts]),
+  );
 
   return (
     <Screen

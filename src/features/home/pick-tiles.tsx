@@ -38,32 +38,39 @@ function Tile({ kind, icon: Icon, label, detail }: TileProps) {
     } else if (await drafts.pick(kind)) router.navigate(settingsRouteFor(kind));
   }
 
+  // The words lie over the button, not in it, so that its name is its label alone.
   return (
-    <Tappable
-      aria-label={label}
-      aria-busy={busy}
-      accessibilityHint={detail}
-      onPress={pick}
-      style={[styles.tile, { backgroundColor: palette[fill] }]}>
-      <View style={styles.icon}>
-        {busy ? (
-          <ActivityIndicator aria-hidden color={palette[ink]} />
-        ) : (
-          <Icon color={palette[ink]} size={30} />
-        )}
+    <View style={styles.tile}>
+      <Tappable
+        aria-label={label}
+        aria-busy={busy}
+        accessibilityHint={detail}
+        onPress={pick}
+        style={[styles.button, { backgroundColor: palette[fill] }]}
+      />
+      <View aria-hidden style={styles.face}>
+        <View style={styles.icon}>
+          {busy ? (
+            <ActivityIndicator color={palette[ink]} />
+          ) : (
+            <Icon color={palette[ink]} size={30} />
+          )}
+        </View>
+        <Label variant="heading" tone={ink} maxFontSizeMultiplier={1.6}>
+          {label}
+        </Label>
+        <Label variant="detail" tone={ink}>
+          {busy ? 'Opening…' : detail}
+        </Label>
       </View>
-      <Label variant="heading" tone={ink} maxFontSizeMultiplier={1.6}>
-        {label}
-      </Label>
-      <Label variant="detail" tone={ink}>
-        {busy ? 'Opening…' : detail}
-      </Label>
-    </Tappable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: space.sm },
-  tile: { flex: 1, minHeight: 148, padding: space.md, borderRadius: radius.card },
-  icon: { flexGrow: 1, alignItems: 'flex-start', minHeight: 30 + space.md },
+  tile: { flex: 1 },
+  button: { position: 'absolute', inset: 0, borderRadius: radius.card },
+  face: { padding: space.md, paddingRight: space.xs, pointerEvents: 'none' },
+  icon: { height: 70, alignItems: 'flex-start' },
 });

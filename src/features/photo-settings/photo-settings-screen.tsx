@@ -76,7 +76,11 @@ export function PhotoSettingsScreen({ draft }: { draft: Draft }) {
   const totalBytes = draft.sources.reduce((sum, source) => sum + source.sourceBytes, 0);
   const title = `${countOf(draft.sources.length, 'photo')} · ${formatBytes(totalBytes)}`;
   const unreadable = unreadableNotice(draft.sources);
-  const waiting = choices && !estimate.failed ? 'Estimating…' : 'No estimate';
+  // The first stays in view; pinning them all would leave a small phone no room for the controls.
+  const changes = (choices ? photoNotices(photos, choices, photoAbilities) : []).map((text) => ({
+    kind: 'info' as const,
+    text,
+  }));
 
   return (
     <Screen
@@ -85,20 +89,17 @@ export function PhotoSettingsScreen({ draft }: { draft: Draft }) {
       footer={
         <EstimateFooter
           notices={[
-            ...(choices ? photoNotices(photos, choices, photoAbilities) : []).map((text) => ({
-              kind: 'info' as const,
-              text,
-            })),
+            ...changes.slice(0, 1),
             ...(refusal ? [{ kind: 'problem' as const, text: refusal }] : []),
           ]}
-          figure={estimate.trial ? `About ${formatBytes(estimate.trial.bytes)}` : waiting}
+          placeholder={choices && !estimate.failed ? 'Estimating…' : 'No estimate yet'}
           caption={
             !estimate.trial ? '' : isBatch ? 'for the first photo' : formatSides(estimate.trial)
           }
           stale={!estimate.isFresh}
           bytes={{
             original: photos[0]?.sourceBytes ?? 1,
-            estimate: estimate.trial?.bytes ?? 0,
+            estimate: estimate.trial?.bytes ?? null,
             target: targetScope === 'each' ? (choices?.targetBytes ?? null) : null,
           }}
           onCompress={start}
@@ -148,6 +149,9 @@ export function PhotoSettingsScreen({ draft }: { draft: Draft }) {
           onChange={setOutputFormat}
         />
       </Section>
+      {changes.slice(1).map((notice) => (
+        <Notice key={notice.text} {...notice} />
+      ))}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -49,6 +49,8 @@ export function ProgressScreen({ run }: { run: Run }) {
   }, [jobs]);
 
   const isBatch = sources.length > 1;
+  // Fifty rows are drawn in slices after the screen, so that it never freezes.
+  const rows = useDeferredValue(sources, sources.slice(0, 8));
   const finished = fractions.filter((fraction) => fraction === 1).length;
 
   return (
@@ -71,7 +73,7 @@ export function ProgressScreen({ run }: { run: Run }) {
         </Label>
       </View>
       <View style={[styles.items, !isBatch && styles.single]}>
-        {sources.map((source, index) => (
+        {rows.map((source, index) => (
           <ItemProgress
             key={source.sourceUri}
             source={source}

@@ -18,9 +18,11 @@ const looks = {
   Failed: { Icon: CircleAlert, tone: 'accentText' },
 } as const satisfies Record<BadgeText, unknown>;
 
-export function Badge({ text, large }: { text: BadgeText; large?: boolean }) {
+type Props = { kind: BadgeText; text?: string; large?: boolean };
+
+export function Badge({ kind, text = kind, large }: Props) {
   const palette = usePalette();
-  const { Icon, tone } = looks[text];
+  const { Icon, tone } = looks[kind];
   return (
     <View style={styles.badge}>
       <Icon color={palette[tone]} size={large ? 20 : 16} />

@@ -79,7 +79,7 @@ function Present({ entry, targetBytes, actions }: Props & { entry: Deliverable }
       {problem && <Notice kind="problem" text={problem} />}
       <View style={styles.last}>
         <View style={styles.badge}>
-          <Badge text={badgeOf(output)} />
+          <Badge kind={badgeOf(output)} />
         </View>
         {!isGone && isSaveable(entry) && (
           <RoundButton
@@ -88,8 +88,12 @@ function Present({ entry, targetBytes, actions }: Props & { entry: Deliverable }
             onPress={() => actions.save([entry])}
           />
         )}
-        {!isGone && actions.canShare && (
-          <RoundButton label="Share" icon={Share} onPress={() => actions.share([entry])} />
+        {!isGone && (actions.canShare || !isSaveable(entry)) && (
+          <RoundButton
+            label={actions.canShare ? 'Share' : 'Download original'}
+            icon={actions.canShare ? Share : Download}
+            onPress={() => actions.share([entry])}
+          />
         )}
         <RoundButton label="Delete output" icon={Trash} onPress={() => actions.remove([entry])} />
       </View>

@@ -1,4 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -7,6 +8,7 @@ import { TopBar } from '@/components/top-bar';
 import { space } from '@/constants/space';
 import type { JobRecord } from '@/core/history';
 import { sizesOf, titleOf, totalTargetOf, type Badge as BadgeText } from '@/core/job-summary';
+import { isSaveable, isShareable } from '@/core/outputs';
 import { goHome } from '@/hooks/navigation';
 
 import { Badge } from './badge';
@@ -15,8 +17,7 @@ import { Headline } from './headline';
 import { ResultFooter } from './result-footer';
 import type { ResultActions } from './use-result-actions';
 
-function overallBadge({ job, settings, entries }: JobRecord): BadgeText {
-  if (job.status === 'failed') return 'Failed';
+function overallBadge({ settings, entries }: JobRecord): BadgeText {
   if (settings.targetBytes !== null) {
     const missed = entries.some(({ output }) => output?.targetMet === false);
     return missed ? 'Closest reachable' : 'Target met';
@@ -29,11 +30,19 @@ export function BatchResult({ record, actions }: { record: JobRecord; actions: R
   const { job, entries, settings } = record;
   const sizes = sizesOf(entries, totalTargetOf(record));
   const failed = entries.filter(({ output }) => output?.outcome === 'failed').length;
-  const summary = [
-    titleOf(record),
-    `${sizes.percentSaved}% saved`,
-    ...(failed > 0 ? [`${failed} failed`] : []),
-  ];
+  const unchanged = entries.filter((entry) => isShareable(entry) && !isSaveable(entry)).length;
+  const lines = [`${titleOf(record)} · ${sizes.percentSaved}% saved`];
+  if (unchanged > 0 && entries.some(isSaveable)) {
+    lines.push(`Save all leaves out ${unchanged} that did not get smaller.`);
+  }
+  const badge =
+    failed > 0 ? (
+      <Badge large kind="Failed" text={`${failed} of ${entries.length} failed`} />
+    ) : (
+      <Badge large kind={overallBadge(record)} />
+    );
+  // Fifty rows are drawn in slices after the screen, so that it never freezes.
+  const rows = useDeferredValue(entries, []);
   const retry =
     job.status === 'failed' ? (
       <Button label="Retry" look="primary" icon={RotateCw} onPress={actions.retry} />
@@ -42,17 +51,11 @@ export function BatchResult({ record, actions }: { record: JobRecord; actions: R
   return (
     <Screen
       ruled
-      header={
-        <TopBar
-          leave="Close"
-          onLeave={goHome}
-          title={<Badge large text={overallBadge(record)} />}
-        />
-      }
+      header={<TopBar leave="Close" onLeave={goHome} title={badge} />}
       footer={<ResultFooter record={record} actions={actions} main={retry} />}>
-      {job.status === 'done' && <Headline sizes={sizes.text} lines={[summary.join(' · ')]} />}
+      {job.status === 'done' && <Headline sizes={sizes.text} lines={lines} />}
       <View style={styles.items}>
-        {entries.map((entry) => (
+        {rows.map((entry) => (
           <BatchItem
             key={entry.item.id}
             entry={entry}

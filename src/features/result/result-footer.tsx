@@ -65,6 +65,14 @@ export function ResultFooter({ record, actions, main }: Props) {
               style={styles.main}
             />
           )}
+          {!actions.canShare && saveable.length === 0 && present.length > 0 && (
+            <Button
+              label={isBatch ? 'Download originals' : 'Download original'}
+              icon={Download}
+              onPress={() => actions.share(present)}
+              style={styles.main}
+            />
+          )}
           {canShare && (
             <Button
               label={isBatch ? 'Share all' : shareLabel}

@@ -3,7 +3,7 @@ import { sizesOf } from '@/core/job-summary';
 import type { CompressionSettings } from '@/core/model';
 import type { Deliverable, SaveReport } from '@/core/outputs';
 import { lossesOf, type KeptReason } from '@/core/replace-originals';
-import { countOf, formatList, formatSides } from '@/utils/format';
+import { countOf, formatBytes, formatList, formatSides } from '@/utils/format';
 
 /** "87% saved · 1920×1080 → 1280×720". */
 export function changeOf(entry: Entry): string {
@@ -11,6 +11,9 @@ export function changeOf(entry: Entry): string {
   if (item.kind === 'unreadable' || !output) return '';
   const { percentSaved } = sizesOf([entry], null);
   const [before, after] = [formatSides(item), formatSides(output)];
+  if (output.outcome === 'no-gain') {
+    return `${after} · ${formatBytes(output.outputBytes)} as sent, without location`;
+  }
   if (percentSaved === 0 && before === after) return before;
   return `${percentSaved}% saved · ${before}\u00a0→\u00a0${after}`;
 }
@@ -29,11 +32,13 @@ export function failedSaveWords({ failed }: SaveReport): string {
 
 export function replaceWords(entries: Deliverable[], settings: CompressionSettings) {
   const lost = formatList([...lossesOf(entries, settings), 'full detail']);
+  // The picker hands over only the still of a Live Photo, so Snug cannot tell that it was one.
+  const live = entries[0]?.item.kind === 'photo' ? ' A Live Photo’s motion goes with it.' : '';
   return entries.length === 1
-    ? { title: 'Delete the original?', text: `The saved copy lacks the original’s ${lost}.` }
+    ? { title: 'Delete the original?', text: `The saved copy lacks the original’s ${lost}.${live}` }
     : {
         title: `Delete ${entries.length} originals?`,
-        text: `The saved copies lack the originals’ ${lost}.`,
+        text: `The saved copies lack the originals’ ${lost}.${live}`,
       };
 }
 

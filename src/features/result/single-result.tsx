@@ -35,7 +35,7 @@ type Props = {
 export function SingleResult({ record, entry, actions, Preview }: Props) {
   const { item, output } = entry;
   const { targetBytes } = record.settings;
-  const badge = output && <Badge large text={badgeOf(output)} />;
+  const badge = output && <Badge large kind={badgeOf(output)} />;
   const header = <TopBar leave="Close" onLeave={goHome} title={badge} />;
 
   if (!isShareable(entry) || item.kind === 'unreadable') {
@@ -62,7 +62,10 @@ export function SingleResult({ record, entry, actions, Preview }: Props) {
           lines={[changeOf(entry), item.fileName]}
         />
         {outcome === 'no-gain' && (
-          <Notice kind="info" text="These settings cannot make it smaller, so send it as it is." />
+          <Notice
+            kind="info"
+            text="These settings cannot make it smaller. Send it as it is, or try others."
+          />
         )}
         {targetMet === false && targetBytes !== null && (
           <Notice kind="warning" text={`It is still over ${formatBytes(targetBytes, 6)}.`} />

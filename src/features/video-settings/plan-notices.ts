@@ -17,7 +17,9 @@ export function planNotices(
   const notices: NoticeProps[] = [];
   if (plan.unreachable) {
     const advice = plan.unreachable.reachableWithoutAudio ? ' Turn audio off to reach it.' : '';
-    const reach = plan.noGain ? '' : ` Snug can get to about ${formatBytes(plan.estimatedBytes)}.`;
+    const reach = plan.noGain
+      ? ''
+      : ` At best it will be about ${formatBytes(plan.estimatedBytes)}.`;
     notices.push({ kind: 'warning', text: `This target may not be reachable.${reach}${advice}` });
   }
   if (plan.noGain) {

@@ -80,10 +80,14 @@ export function VideoSettingsScreen({ draft }: { draft: Draft }) {
       footer={
         <EstimateFooter
           notices={plan ? planNotices(plan, storage, refusal) : []}
-          figure={plan ? `About ${formatBytes(estimate)}` : 'No estimate'}
+          placeholder="No estimate yet"
           caption={plan && !plan.noGain ? `${shortSide(plan.attempt)}p · ${saving}` : ''}
           stale={!plan}
-          bytes={{ original: source.sourceBytes, estimate, target: choices?.targetBytes ?? null }}
+          bytes={{
+            original: source.sourceBytes,
+            estimate: plan && estimate,
+            target: choices?.targetBytes ?? null,
+          }}
           onCompress={plan?.cannotKeepAudio ? null : start}
         />
       }>
@@ -92,11 +96,11 @@ export function VideoSettingsScreen({ draft }: { draft: Draft }) {
           picture={<Thumbnail source={source} style={styles.picture} />}
           name={source.fileName}>
           <Label variant="detail" tone="quiet">
-            {formatDuration(source.durationMs)} · {formatSides(source)} ·{' '}
-            {formatBytes(source.sourceBytes)}
+            {formatDuration(source.durationMs)} · {formatSides(source)}
           </Label>
           <Label variant="detail" tone="quiet">
-            {freeBytes === undefined ? ' ' : `${formatBytes(freeBytes)} free`}
+            {formatBytes(source.sourceBytes)}
+            {freeBytes !== undefined && ` · ${formatBytes(freeBytes)} free`}
           </Label>
         </MediaRow>
       </Card>
