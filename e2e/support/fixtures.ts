@@ -24,12 +24,13 @@ function placeFor(name: string, recipe: object) {
 export type VideoRecipe = {
   name?: string;
   seconds: number;
-  /** The video track's rate, held within 1%. The sound adds 128. */
+  /** The video track's rate, held within 1%. */
   kbps: number;
   width?: number;
   height?: number;
   fps?: number;
   audio?: boolean;
+  audioKbps?: number;
   /** ffmpeg's noise strength. Grain lets a small frame use a high bitrate. */
   grain?: number;
   located?: boolean;
@@ -38,7 +39,7 @@ export type VideoRecipe = {
 /** An H.264 MP4 with motion, grain, sound that never repeats within a piece, and a capture date. */
 export function makeVideo(recipe: VideoRecipe): string {
   const { name = 'clip.mp4', seconds, kbps, width = 640, height = 360, fps = 30 } = recipe;
-  const { audio = true, grain = 12, located = false } = recipe;
+  const { audio = true, audioKbps = 128, grain = 12, located = false } = recipe;
   const { file, draft } = placeFor(name, recipe);
   if (existsSync(file)) return file;
 
@@ -51,7 +52,7 @@ export function makeVideo(recipe: VideoRecipe): string {
     '-f', 'lavfi', '-i', picture, ...(audio ? ['-f', 'lavfi', '-i', sound] : []),
     '-t', Math.min(seconds, PIECE_SECONDS), '-c:v', 'libx264', '-preset', 'ultrafast', ...rate,
     '-x264-params', 'nal-hrd=cbr', '-g', fps, '-pix_fmt', 'yuv420p', '-colorspace', 'bt709',
-    '-color_primaries', 'bt709', '-color_trc', 'bt709', '-c:a', 'aac', '-b:a', '128k', piece,
+    '-color_primaries', 'bt709', '-color_trc', 'bt709', '-c:a', 'aac', '-b:a', `${audioKbps}k`, piece,
   );
   // prettier-ignore
   ffmpeg(
