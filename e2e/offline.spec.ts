@@ -76,3 +76,17 @@ test('a new release shows on the next load, and replaces the stored one', async 
   await page.reload();
   await expect(page.locator('meta[name=next-release]')).toBeAttached();
 });
+
+test('over plain http, the page says what it needs', async ({ snug, page }) => {
+  const sentence = page.getByText('only at an https address or on localhost');
+  await expect(sentence).toBeHidden();
+
+  // Answered from disk, so the name is never looked up.
+  await page.route('http://snug.test/**', (route) => {
+    const { pathname } = new URL(route.request().url());
+    return route.fulfill({ path: path.join(DIST, pathname === '/' ? 'index.html' : pathname) });
+  });
+  await page.goto('http://snug.test/');
+  await expect(sentence).toBeVisible();
+  await expect(snug.button('Video')).toBeHidden();
+});

@@ -37,6 +37,17 @@
       #root {
         display: flex;
       }
+      noscript,
+      #insecure {
+        padding: 32px;
+        font:
+          17px/22px system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      #insecure:not([hidden]) + #root {
+        display: none;
+      }
       /* A slider's own input is transparent, so its parent wears the ring. */
       :focus-visible,
       div:has(> input[type='range']:focus-visible) {
@@ -47,6 +58,13 @@
   </head>
   <body>
     <noscript>Snug needs JavaScript: it compresses your files here, in the browser.</noscript>
+    <p id="insecure" hidden>
+      Snug works only at an https address or on localhost, so open it there.
+    </p>
     <div id="root"></div>
+    <script>
+      // Browsers give their encoders and file storage to secure pages only.
+      if (!isSecureContext) document.getElementById('insecure').hidden = false;
+    </script>
   </body>
 </html>
