@@ -27,6 +27,8 @@ export const videoFacts = v.object({
   unevenFrames: v.boolean(),
   /** Most frames hardly differ from the one before. Absent where that could not be measured. */
   mostlyStill: v.optional(v.boolean()),
+  /** How many times larger a key frame is than another: high for a steady, detailed scene. */
+  keyFrameRatio: v.optional(v.number()),
   audio: v.nullable(audioFacts),
   hdr: v.boolean(),
   hasLocation: v.boolean(),

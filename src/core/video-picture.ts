@@ -14,10 +14,12 @@ const SMOOTH_NOTCH = 720;
 const HIGH_FPS = 49;
 
 /**
- * A source that has few bits per pixel shows that its content needs few. This share of them is
- * enough at the same size.
+ * A steady scene needs fewer bits per pixel than a moving one, and loses more by being scaled. It
+ * needs about this many, divided by its key frame ratio, and never fewer than the least.
  */
-const SOURCE_BITS_SHARE = 0.6;
+const STEADY_BITS_PER_PIXEL = { atRatioOne: 0.2, least: 0.021 };
+/** A source with few bits per pixel shows that few will do. Quick encoders need a little more. */
+const SOURCE_BITS_SHARE = 1.2;
 /** Under these bits per pixel a source is taken for a screen recording. */
 const SCREEN_BITS_PER_PIXEL = { evenFrames: 0.008, unevenFrames: 0.08 };
 /** Text is lost to scaling long before it is lost to a low bitrate. */
@@ -69,7 +71,9 @@ export const isScreenRecording = (source: VideoFacts): boolean =>
 
 function neededBitsPerPixel(source: VideoSource, abilities: VideoAbilities): number {
   const share = isScreenRecording(source) ? SCREEN_BITS_SHARE : SOURCE_BITS_SHARE;
-  return Math.min(abilities.minBitsPerPixel, ownBitsPerPixel(source) * share);
+  const { atRatioOne, least } = STEADY_BITS_PER_PIXEL;
+  const byMotion = Math.max(least, atRatioOne / (source.keyFrameRatio || 1));
+  return Math.min(abilities.minBitsPerPixel, byMotion, ownBitsPerPixel(source) * share);
 }
 
 /** The largest picture within the cap that this bitrate can fill well. */

@@ -89,6 +89,11 @@ describe('the picture', () => {
     expect(picture(smooth, 14, { lowersFrameRate: false })).toBe('854x480@60');
   });
 
+  test('of a steady scene stays larger than that of a moving one', () => {
+    expect(picture({ keyFrameRatio: 15 }, 7)).toBe('1280x720@30');
+    expect(picture({ keyFrameRatio: 3 }, 7)).toBe('854x480@30');
+  });
+
   test('of a screen recording keeps its size, so that text stays readable', () => {
     expect(picture({ sourceBitrateKbps: 3000, unevenFrames: true }, 4)).toBe('1920x1080@30');
     expect(picture({ sourceBitrateKbps: 3000, mostlyStill: true }, 4)).toBe('1920x1080@30');

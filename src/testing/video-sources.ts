@@ -59,6 +59,7 @@ export const anyVideoSource = fc
     sourceBitrateKbps: fc.integer({ min: 1, max: 200_000 }),
     fps: fc.constantFrom(0.5, 12.2, 24, 29.97, 50, 59.94, 120, 240),
     unevenFrames: fc.boolean(),
+    keyFrameRatio: fc.option(fc.integer({ min: 0, max: 500 }), { nil: undefined }),
     mostlyStill: fc.boolean(),
   })
   .map(videoSource);

@@ -2,8 +2,7 @@ import { VideoSampleSink, type InputVideoTrack } from 'mediabunny';
 
 import type { Transcode } from './transcode';
 
-/** Lets a frame that comes a little early still take its turn. */
-const TURN_SLACK = 0.25;
+const SAME_TIME_S = 0.0005;
 
 const HD_LINES = 720;
 const BT601: VideoColorSpaceInit = {
@@ -30,18 +29,19 @@ export function frameSink(track: InputVideoTrack): VideoSampleSink {
 /** The frames that play, on the output's clock and at its rate. The first is shown from the start. */
 export async function* playedFrames({ video, source, attempt }: Transcode) {
   const sink = frameSink(video.picture.track);
-  const thins = attempt.fps < source.fps;
-  let lastTurn = -Infinity;
-  let isFirst = true;
+  // Half a source frame short, so that a frame that comes a little early still takes its turn.
+  const leastGapS = attempt.fps < source.fps ? 1 / attempt.fps - 0.5 / source.fps : SAME_TIME_S;
+  let shownS: number | null = null;
   for (const { from, to, at } of video.picture.spans) {
     for await (const sample of sink.samples(from, to)) {
-      const timeS = isFirst ? 0 : Math.max(sample.timestamp, from) - from + at;
-      const turn = thins ? Math.floor(timeS * attempt.fps + TURN_SLACK) : Math.round(timeS * 1000);
-      isFirst = false;
-      sample.setTimestamp(timeS);
-      if (turn > lastTurn) yield sample;
-      else sample.close();
-      lastTurn = Math.max(lastTurn, turn);
+      const timeS = Math.max(sample.timestamp, from) - from + at;
+      if (shownS !== null && timeS - shownS < leastGapS) {
+        sample.close();
+        continue;
+      }
+      sample.setTimestamp(shownS === null ? 0 : timeS);
+      shownS = timeS;
+      yield sample;
     }
   }
 }

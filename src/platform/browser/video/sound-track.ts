@@ -1,6 +1,5 @@
 import {
   AudioSample,
-  AudioSampleSink,
   AudioSampleSource,
   EncodedAudioPacketSource,
   Quality,
@@ -13,6 +12,7 @@ import { packetsOf } from '@/platform/media/video/copy-clean';
 import type { Playing } from '@/platform/media/video/open-video';
 
 import { toStereo } from './downmix';
+import { playedSamples, SLIP_S } from './sound-samples';
 import type { Transcode } from './transcode';
 
 type Sound = Playing<InputAudioTrack>;
@@ -23,8 +23,6 @@ const AAC_RATES_HZ = [8000, 11025, 12000, 16000, 22050, 24000, 32000, 44100, 480
 const RESAMPLED_HZ = 48000;
 /** A measured "96 kbps" is rarely exact. */
 const COPY_TOLERANCE = 1.03;
-/** Too little to hear as out of step. */
-const SLIP_S = 0.03;
 
 /** Sound that is already AAC within the rate would only lose by being encoded again. */
 const canCopy = ({ spans }: Sound, { codec, kbps, channels }: AudioFacts, allowedKbps: number) =>
@@ -46,28 +44,6 @@ function copy({ output }: Transcode, sound: Sound, onPacket: (p: EncodedPacket) 
     }
     target.close();
   };
-}
-
-/** What plays, on the output's clock, with nothing overlapping. The encoder fills any gaps. */
-async function* playedSamples({ track, spans }: Sound): AsyncGenerator<AudioSample> {
-  let playedS = 0;
-  for (const { from, to, at } of spans) {
-    for await (const decoded of new AudioSampleSink(track).samples(from, to)) {
-      const { timestamp, sampleRate, numberOfFrames } = decoded;
-      const overlapS = playedS - (timestamp - from + at);
-      const skipS = Math.max(0, from - timestamp, overlapS > SLIP_S ? overlapS : 0);
-      const start = Math.round(skipS * sampleRate);
-      const end = Math.min(numberOfFrames, Math.round((to - timestamp) * sampleRate));
-      if (start < end) {
-        const sample = decoded.trim(start, end);
-        const dueS = sample.timestamp - from + at;
-        sample.setTimestamp(dueS - playedS > 0.002 ? dueS : playedS);
-        playedS = sample.timestamp + sample.duration;
-        yield sample;
-      }
-      decoded.close();
-    }
-  }
 }
 
 /** Some players ignore a track's late start, so it starts on time, with silence. */

@@ -9,6 +9,9 @@ export type Mp4Index = { bytes: Uint8Array; view: DataView; root: Box; position:
 const HEADER_BYTES = 8;
 const LONG_HEADER_BYTES = 16;
 
+/** A long recording in fragments has thousands, and each takes a read. */
+const MAX_OUTER_BOXES = 200;
+
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** One character per byte, since box names are not UTF-8. */
@@ -25,10 +28,10 @@ function boxAt(header: Uint8Array, start: number, limit: number): Box | null {
   return start + size < body ? null : { type, start, body, end: start + size };
 }
 
-/** The file's outermost boxes, up to its first fragment. The last may claim to end past the file. */
+/** The file's outermost boxes. The last may claim to end past the file. */
 export async function outerBoxes(file: ReadableBytes): Promise<Box[]> {
   const boxes: Box[] = [];
-  for (let start = 0; start < file.size && boxes.at(-1)?.type !== 'moof';) {
+  for (let start = 0; start < file.size && boxes.length < MAX_OUTER_BOXES;) {
     const box = boxAt(await file.read(start, start + LONG_HEADER_BYTES), start, file.size);
     if (!box) break;
     boxes.push(box);

@@ -11,6 +11,8 @@ export type Survey = {
   stalledShare: number;
   /** Three packets in four are no larger than this. */
   commonBytes: number;
+  /** A key packet's size over another's, on average. Absent without both kinds. */
+  keyRatio?: number;
 };
 
 const WINDOWS = 8;
@@ -19,6 +21,8 @@ const WINDOW_S = 1.5;
 const STALL_GAPS = 2.5;
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+const mean = (values: number[]) => sum(values) / values.length;
 
 const quantile = (values: number[], share: number) =>
   [...values].sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
@@ -43,10 +47,13 @@ export async function surveyPackets(
       });
 
   const gaps: number[] = [];
-  const sizes: number[] = [];
+  const sizes = { key: [] as number[], delta: [] as number[] };
+  const leadingKeySizes: number[] = [];
   for (const { start, end } of windows) {
     const times: number[] = [];
     const first = (await sink.getPacket(start, options)) ?? undefined;
+    const key = await sink.getKeyPacket(start, options);
+    if (key) leadingKeySizes.push(key.byteLength);
     let stop = to;
     for await (const packet of sink.packets(first, undefined, options)) {
       if (packet.timestamp >= end && times.length) {
@@ -55,19 +62,22 @@ export async function surveyPackets(
         if (packet.timestamp >= end + 0.5) break;
       } else if (packet.timestamp >= (first?.timestamp ?? start)) {
         times.push(packet.timestamp);
-        sizes.push(packet.byteLength);
+        sizes[packet.type].push(packet.byteLength);
       }
     }
     times.sort((a, b) => a - b);
     times.forEach((time, at) => gaps.push((times[at + 1] ?? stop) - time));
   }
 
+  const allSizes = [...sizes.key, ...sizes.delta];
+  const keyRatio = mean([...leadingKeySizes, ...sizes.key]) / mean(sizes.delta);
   const seconds = sum(gaps) || video.durationS;
   const usual = quantile(gaps, 0.5);
   return {
-    kbps: (sum(sizes) * 8) / seconds / 1000,
+    kbps: (sum(allSizes) * 8) / seconds / 1000,
     packetsPerS: gaps.length / seconds,
     stalledShare: sum(gaps.filter((gap) => gap > usual * STALL_GAPS)) / seconds,
-    commonBytes: quantile(sizes, 0.75),
+    commonBytes: quantile(allSizes, 0.75),
+    keyRatio: Number.isFinite(keyRatio) ? keyRatio : undefined,
   };
 }

@@ -1,4 +1,4 @@
-import type { MetadataTags } from 'mediabunny';
+import type { InputVideoTrack, MetadataTags } from 'mediabunny';
 
 import type { AudioFacts, VideoFacts } from '@/core/video-facts';
 
@@ -19,6 +19,15 @@ function captureDate({ raw, date, creationTime }: MetadataTags): string | null {
   return dates.find((found) => found && found.getTime() >= EARLIEST_CAPTURE)?.toISOString() ?? null;
 }
 
+/** mediabunny squares narrow pixels by adding lines. Keeping the lines enlarges nothing. */
+async function displayedSides(track: InputVideoTrack) {
+  const scale = (await track.getCodedHeight()) / (await track.getSquarePixelHeight());
+  return {
+    width: Math.round((await track.getDisplayWidth()) * scale),
+    height: Math.round((await track.getDisplayHeight()) * scale),
+  };
+}
+
 async function audioFacts(video: OpenVideo): Promise<AudioFacts | null> {
   if (!video.sound) return null;
   const { track } = video.sound;
@@ -34,7 +43,7 @@ async function audioFacts(video: OpenVideo): Promise<AudioFacts | null> {
 async function remainingKbps({ file, input, mp4, picture }: OpenVideo): Promise<number> {
   const boxes = mp4?.outer ?? [];
   const media = boxes.filter(({ type }) => type === 'mdat');
-  const isWhole = media.length > 0 && boxes.at(-1)?.type !== 'moof';
+  const isWhole = media.length > 0 && !boxes.some(({ type }) => type === 'moof');
   const bytes = isWhole ? media.reduce((sum, { body, end }) => sum + end - body, 0) : file.size;
   const storedS =
     (await picture.track.computeDuration()) - (await picture.track.getFirstTimestamp());
@@ -49,8 +58,7 @@ export async function describeVideo(video: OpenVideo): Promise<VideoFacts> {
   const { file, input, mp4, picture } = video;
   const tags = await input.getMetadataTags();
   const frames = await surveyPackets(video, picture);
-  const width = await picture.track.getDisplayWidth();
-  const height = await picture.track.getDisplayHeight();
+  const { width, height } = await displayedSides(picture.track);
   const remaining = isSurveyedWhole(video) ? 0 : await remainingKbps(video);
   return {
     kind: 'video',
@@ -62,6 +70,7 @@ export async function describeVideo(video: OpenVideo): Promise<VideoFacts> {
     fps: frames.packetsPerS,
     unevenFrames: frames.stalledShare > UNEVEN_STALLED_SHARE,
     mostlyStill: frames.commonBytes * 8 < width * height * STILL_BITS_PER_PIXEL,
+    keyFrameRatio: frames.keyRatio,
     audio: await audioFacts(video),
     hdr: await picture.track.hasHighDynamicRange(),
     hasLocation: mp4
