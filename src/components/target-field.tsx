@@ -48,7 +48,6 @@ export function TargetField({ entry, onChange, reading, hint, destinations }: Pr
           returnKeyType="done"
           placeholder="0"
           placeholderTextColor={palette.quiet}
-          selectTextOnFocus
           maxFontSizeMultiplier={1.4}
           style={[styles.input, { color: palette.text }]}
         />
