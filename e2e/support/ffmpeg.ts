@@ -15,6 +15,7 @@ export type Stream = {
   color_primaries?: string;
   avg_frame_rate: string;
   channels?: number;
+  sample_rate?: string;
   start_time?: string;
   duration?: string;
   bit_rate?: string;

@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 
-import { probe } from '../../e2e/support/ffmpeg';
+import { probe, type Stream } from '../../e2e/support/ffmpeg';
 import type { MediaKind } from '../../src/core/model';
 import type { Attempt, Platform } from './runner';
 import { describePhoto } from './verify-photo';
@@ -15,6 +15,9 @@ const PHONE_CODECS: Partial<Record<Platform, { container: RegExp; codec: RegExp 
   ios: { container: /mov/, codec: /h264|hevc/ },
   android: { container: /mov|matroska/, codec: /h264|hevc|vp8|vp9/ },
 };
+
+const androidCopies = (audio?: Stream) =>
+  audio?.profile === 'LC' && Number(audio.sample_rate) <= 64_000;
 
 /** The words that a refusal of this video must hold, or null where it has to work. */
 function videoCause(file: string, platform: Platform): RegExp | null {
@@ -44,7 +47,7 @@ export async function outcomeFault(
     if (!cause) return 'should have worked';
     return cause.test(attempt.reason) ? null : 'the refusal does not name the cause';
   }
-  if (attempt.audioOff && (platform !== 'android' || probe(file).audio?.profile === 'LC')) {
+  if (attempt.audioOff && (platform !== 'android' || androidCopies(probe(file).audio))) {
     return 'should have kept the sound';
   }
   if (attempt.outcome === 'smaller') return null;
