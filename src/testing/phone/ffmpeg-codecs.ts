@@ -40,13 +40,14 @@ function pictureOptions(os: PhoneOs, { from, width, height, videoKbps, patched }
   const filters = toneMaps
     ? `scale=${width}:${height},${TO_SDR},zscale=t=bt709:m=bt709:r=tv`
     : `scale=${width}:${height}:in_color_matrix=${matrix}:out_color_matrix=bt709:out_range=tv`;
+  const frames = os === 'ios' ? 'fps=30:start_time=0,' : '';
   const rate = Math.round(videoKbps * 1000);
   const platform =
     os === 'ios'
-      ? `-r 30 -maxrate ${rate * 2} -bufsize ${rate}`
+      ? `-maxrate ${rate * 2} -bufsize ${rate}`
       : `-vsync vfr -enc_time_base 1:90000 -maxrate ${rate} -bufsize ${rate >> 2} -bf 0 -nal-hrd cbr`;
   return words(
-    `-map 0:${video.index} -vf ${filters},setsar=0,format=yuv420p ${patched ? BT709 : ''} ` +
+    `-map 0:${video.index} -vf ${frames}${filters},setsar=0,format=yuv420p ${patched ? BT709 : ''} ` +
       `-c:v libx264 -preset superfast -g 30 -b:v ${rate} ${platform}`,
   );
 }
