@@ -4,6 +4,7 @@ import { equalShare, shareOut } from './photo-budget';
 import { shrinkPhoto } from './photo-outcome';
 import { targetOf } from './photo-plan';
 import type { ShrinkContext, Shrunk } from './shrink';
+import type { StoredUri } from './stored-uri';
 
 /** A shared target counts as used up from this share of it. */
 const WELL_USED = 0.9;
@@ -58,13 +59,18 @@ export async function shrinkPhotos(
   const affordable = Math.max(1, Math.floor(MAX_PIXELS_AT_ONCE / mostPixels));
   const lanes = Math.min(compressor.photoAbilities.parallel, affordable);
 
+  // Losers are deleted alongside the next encode, so that no engine waits for a disk.
+  const deletions: Promise<unknown>[] = [];
+  const discard = async (uri: StoredUri) =>
+    void deletions.push(context.discard(uri).catch(() => {}));
+
   async function shrink({ source, index }: Entry, targetBytes: number | null, isRedo: boolean) {
     // How many attempts a search needs is not known, so each one covers half of what is left.
     const onAttempt = (count: number) => isRedo || onProgress(index, 1 - 0.9 * 0.5 ** count);
     try {
       stopIfAborted(signal);
       onAttempt(0);
-      return await shrinkPhoto(source, choices, targetBytes, context, onAttempt);
+      return await shrinkPhoto(source, choices, targetBytes, { ...context, discard }, onAttempt);
     } catch (error) {
       if (isFailure(error, 'Cancelled') || isFailure(error, 'NoSpace')) throw error;
       const reason = reasonFor(error, 'This photo could not be compressed.');
@@ -86,11 +92,11 @@ export async function shrinkPhotos(
       }
       if (earlier && result.outcome !== 'failed') {
         result.attempts += earlier.attempts;
-        await context.discard(earlier.file.uri);
+        await discard(earlier.file.uri);
       }
       claim?.settle(bytesOf(entry));
       onProgress(entry.index, 1);
-    });
+    }).finally(() => Promise.all(deletions));
     stopIfAborted(signal);
   }
 

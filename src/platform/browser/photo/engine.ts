@@ -7,9 +7,17 @@ import { idOf, type StoredUri } from '@/core/stored-uri';
 
 import { needsOwnTurn } from '../../media/photo/orientation';
 import { fileAt, files } from '../files';
-import { asFailure, createStoredFile } from '../opfs';
+import { createStoredFile, writeWhole } from '../opfs';
 import type { PhotoInput } from './decode';
-import { leastBusySlot, POOL_SIZE, releaseSlot, slotFor, slotHolding } from './pool';
+import {
+  leastBusySlot,
+  POOL_SIZE,
+  releaseSlot,
+  slotFor,
+  slotHolding,
+  type Call,
+  type Slot,
+} from './pool';
 import { keepThumbnail, thumbnailFor } from './thumbnails';
 
 const inputFor = async (source: PhotoSource): Promise<PhotoInput> => ({
@@ -18,15 +26,22 @@ const inputFor = async (source: PhotoSource): Promise<PhotoInput> => ({
   heicDecoderUrl: new URL(Asset.fromModule(heicDecoder).uri, window.location.href).href,
 });
 
-/** Workers only compute and the page writes, so work that was abandoned leaves no file. */
-async function store(uri: StoredUri, content: Blob | Uint8Array<ArrayBuffer>) {
+/** Has a worker write a file. After a failure or an abort, none is left. */
+async function written(
+  slot: Slot,
+  uri: StoredUri,
+  signal: AbortSignal,
+  task: (call: Call) => Promise<number>,
+) {
   try {
-    const writable = await (await createStoredFile(uri)).createWritable();
-    await writable.write(content);
-    await writable.close();
+    return { uri, bytes: await slot.run(task, signal) };
   } catch (error) {
-    await files.remove(idOf(uri));
-    throw asFailure(error, 'The result could not be written.');
+    // An abandoned worker may be creating or writing the file at this moment, so it is deleted
+    // again once that worker is done.
+    const remove = () => files.remove(idOf(uri)).catch(() => {});
+    await remove();
+    void slot.run(remove);
+    throw error;
   }
 }
 
@@ -52,13 +67,10 @@ export const photoEngine: PhotoEngine = {
   probePhoto: ({ uri }) => leastBusySlot().run(async (call) => call('probe', await fileAt(uri))),
 
   async compressPhoto(source, attempt, signal) {
-    const bytes = await slotFor(source.sourceUri).run(
-      async (call) => call('compress', { ...(await inputFor(source)), attempt }),
-      signal,
+    const file = await written(slotFor(source.sourceUri), attempt.outputUri, signal, async (call) =>
+      call('compress', { ...(await inputFor(source)), attempt }),
     );
-    const { outputUri, width, height } = attempt;
-    await store(outputUri, bytes);
-    return { uri: outputUri, bytes: bytes.length, width, height };
+    return { ...file, width: attempt.width, height: attempt.height };
   },
 
   releasePhoto(source) {
@@ -70,9 +82,10 @@ export const photoEngine: PhotoEngine = {
 
   async cleanPhoto(source, outputUri, signal) {
     const slot = slotHolding(source.sourceUri) ?? leastBusySlot();
-    const bytes = await slot.run(async (call) => call('clean', await inputFor(source)), signal);
-    await store(outputUri, bytes);
-    return { uri: outputUri, bytes: bytes.length, width: source.width, height: source.height };
+    const file = await written(slot, outputUri, signal, async (call) =>
+      call('clean', { ...(await inputFor(source)), outputUri }),
+    );
+    return { ...file, width: source.width, height: source.height };
   },
 
   async openPhoto(source) {
@@ -84,6 +97,7 @@ export const photoEngine: PhotoEngine = {
   },
 
   async writePhotoThumbnail(source, outputUri) {
-    await store(outputUri, await thumbnailFor(source.sourceUri, await inputFor(source)));
+    const thumbnail = await thumbnailFor(source.sourceUri, await inputFor(source));
+    await writeWhole(await createStoredFile(outputUri), thumbnail);
   },
 };

@@ -1,10 +1,12 @@
 import { longEdgeOf, sidesWithin } from '@/core/photo-plan';
 import type { PhotoAttempt } from '@/core/ports';
+import type { StoredUri } from '@/core/stored-uri';
 
 import { readPhotoFacts, withMetadataOnly } from '../../media/photo/photo-file';
 import { serve } from '../worker-server';
 import { bytesIn, decode, type Decoded, type PhotoInput } from './decode';
 import { draw, encode, free } from './draw';
+import { writeOutput } from './output';
 
 const THUMBNAIL = { longEdgePx: 320, quality: 75 };
 
@@ -24,6 +26,21 @@ async function thumbnailOf(picture: Decoded, sides: PhotoInput['facts']) {
   return encode(canvas, 'jpeg', THUMBNAIL.quality);
 }
 
+async function compress(input: PhotoInput, attempt: PhotoAttempt) {
+  if (!held || held.longEdgePx < longEdgeOf(attempt)) {
+    release();
+    const decoded = await decode(input, longEdgeOf(attempt));
+    held = { decoded, longEdgePx: Math.max(longEdgeOf(decoded.image), longEdgeOf(attempt)) };
+  }
+  const canvasKey = `${attempt.width} ${attempt.height} ${attempt.format}`;
+  if (!held.canvas || held.canvasKey !== canvasKey) {
+    free(held.canvas);
+    held = { ...held, canvas: draw(held.decoded, attempt), canvasKey };
+  }
+  const blob = await encode(held.canvas!, attempt.format, attempt.quality);
+  return withMetadataOnly(await bytesIn(blob), { capturedAt: input.facts.capturedAt });
+}
+
 /** The page sends one call at a time, and `release` before it moves on to another photo. */
 const api = {
   release,
@@ -31,23 +48,11 @@ const api = {
   probe: (file: File) =>
     readPhotoFacts({ size: file.size, read: (start, end) => bytesIn(file.slice(start, end)) }),
 
-  clean: async ({ file, facts }: PhotoInput) => withMetadataOnly(await bytesIn(file), facts),
+  clean: ({ file, facts, outputUri }: PhotoInput & { outputUri: StoredUri }) =>
+    writeOutput(outputUri, async () => withMetadataOnly(await bytesIn(file), facts)),
 
-  async compress(input: PhotoInput & { attempt: PhotoAttempt }) {
-    const { attempt, facts } = input;
-    if (!held || held.longEdgePx < longEdgeOf(attempt)) {
-      release();
-      const decoded = await decode(input, longEdgeOf(attempt));
-      held = { decoded, longEdgePx: Math.max(longEdgeOf(decoded.image), longEdgeOf(attempt)) };
-    }
-    const canvasKey = `${attempt.width} ${attempt.height} ${attempt.format}`;
-    if (!held.canvas || held.canvasKey !== canvasKey) {
-      free(held.canvas);
-      held = { ...held, canvas: draw(held.decoded, attempt), canvasKey };
-    }
-    const blob = await encode(held.canvas!, attempt.format, attempt.quality);
-    return withMetadataOnly(await bytesIn(blob), { capturedAt: facts.capturedAt });
-  },
+  compress: ({ attempt, ...input }: PhotoInput & { attempt: PhotoAttempt }) =>
+    writeOutput(attempt.outputUri, () => compress(input, attempt)),
 
   /** A thumbnail from the photo in hand, which costs next to nothing. */
   heldThumbnail: (facts: PhotoInput['facts']) => held && thumbnailOf(held.decoded, facts),
