@@ -16,7 +16,7 @@ export type Transcode = Sides & {
   videoKbps: number;
   /** Android copies the sound; iOS encodes it at this rate. */
   audio: 'none' | 'copy' | number;
-  /** Whether the source's location and HDR tags are carried over. */
+  /** Unpatched, the source's location, HDR tags and trimmed-away sound are carried over. */
   patched: boolean;
   indexFirst: boolean;
 };
