@@ -12,7 +12,7 @@ import type { Services } from './ports';
 import type { ShrinkContext, Shrunk } from './shrink';
 import { shrinkPhotos } from './shrink-photos';
 import { shrinkVideo } from './shrink-video';
-import type { Draft, StateStore } from './state';
+import type { Draft, Run, StateStore } from './state';
 import { checkStorage, neededBytes } from './storage-check';
 import { planVideo } from './video-plan';
 import { openWorkspace } from './workspace';
@@ -43,7 +43,7 @@ export function createJobRunner(
   }
 
   async function shrink({ entries, settings }: JobRecord, context: ShrinkContext) {
-    const report = createProgressReporter(state);
+    const report = createProgressReporter(state, state.getState().run as Run);
     const items = entries.map(({ item }) => item);
     const [first] = items;
     if (first?.kind === 'video') {
@@ -130,7 +130,10 @@ export function createJobRunner(
         remainingMs: null,
       },
     });
-    return { ended: work(record, own, replacesJobId) };
+    const ended = work(record, own, replacesJobId);
+    // The engine gets its first task before the caller draws a new screen.
+    await new Promise((resolve) => setTimeout(resolve));
+    return { ended };
   }
 
   return { start, cancel: () => controller?.abort() };
