@@ -9,15 +9,7 @@ import { needsOwnTurn } from '../../media/photo/orientation';
 import { fileAt, files } from '../files';
 import { createStoredFile, writeWhole } from '../opfs';
 import type { PhotoInput } from './decode';
-import {
-  leastBusySlot,
-  POOL_SIZE,
-  releaseSlot,
-  slotFor,
-  slotHolding,
-  type Call,
-  type Slot,
-} from './pool';
+import { leastBusySlot, POOL_SIZE, slotFor, slotHolding, type Call, type Slot } from './pool';
 import { keepThumbnail, thumbnailFor } from './thumbnails';
 
 const inputFor = async (source: PhotoSource): Promise<PhotoInput> => ({
@@ -77,7 +69,7 @@ export const photoEngine: PhotoEngine = {
     const slot = slotHolding(source.sourceUri);
     if (!slot) return;
     keepThumbnail(slot, source);
-    releaseSlot(slot);
+    slot.release();
   },
 
   async cleanPhoto(source, outputUri, signal) {

@@ -23,7 +23,7 @@ function release() {
 
 async function thumbnailOf(picture: Decoded, sides: PhotoInput['facts']) {
   const canvas = draw(picture, { ...sidesWithin(sides, THUMBNAIL.longEdgePx), format: 'jpeg' });
-  return encode(canvas, 'jpeg', THUMBNAIL.quality);
+  return encode(canvas, 'jpeg', THUMBNAIL.quality).finally(() => free(canvas));
 }
 
 async function compress(input: PhotoInput, attempt: PhotoAttempt) {

@@ -8,6 +8,8 @@ import type { PhotoWorkerApi } from './photo.worker';
 export const POOL_SIZE = Math.min(4, Math.max(2, navigator.hardwareConcurrency));
 /** A worker that has decoded HEIC keeps that memory until it ends. */
 const IDLE_MS = 30_000;
+/** A worker's spent buffers wait long for collection. Replacing it keeps a long batch's memory flat. */
+const PHOTOS_PER_WORKER = 5;
 
 const startWorker = () => new Worker(new URL('./photo.worker', window.location.href));
 
@@ -16,6 +18,7 @@ export type Call = ReturnType<typeof bridgeTo<PhotoWorkerApi>>['call'];
 function createSlot() {
   const bridge = bridgeTo<PhotoWorkerApi>(startWorker);
   const enqueue = createQueue();
+  let photosDone = 0;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   const slot = {
@@ -31,6 +34,14 @@ function createSlot() {
         if (--slot.load === 0 && !slot.holds) idleTimer = setTimeout(bridge.stop, IDLE_MS);
       });
       return result;
+    },
+    release() {
+      slot.holds = null;
+      const isSpent = ++photosDone % PHOTOS_PER_WORKER === 0;
+      // The call only fails when the worker has ended, which frees the photo too.
+      void slot.run(async (call) =>
+        isSpent ? bridge.stop() : call('release', undefined).catch(() => {}),
+      );
     },
   };
   return slot;
@@ -51,17 +62,11 @@ export const spareSlot = (): Slot | undefined => slots.find(({ holds, load }) =>
 export const slotHolding = (uri: StoredUri): Slot | undefined =>
   slots.find(({ holds }) => holds === uri);
 
-export function releaseSlot(slot: Slot): void {
-  slot.holds = null;
-  // It only fails when the worker has ended, which frees the photo too.
-  slot.run((call) => call('release', undefined)).catch(() => {});
-}
-
 /** The worker that has this photo in hand, or else the one that can best take it. */
 export function slotFor(uri: StoredUri): Slot {
   const free = slots.filter(({ holds }) => !holds);
   const slot =
     slotHolding(uri) ?? first(free, ({ load }) => load) ?? first(slots, ({ usedAt }) => usedAt)!;
-  if (slot.holds && slot.holds !== uri) releaseSlot(slot);
+  if (slot.holds && slot.holds !== uri) slot.release();
   return Object.assign(slot, { holds: uri, usedAt: performance.now() });
 }
