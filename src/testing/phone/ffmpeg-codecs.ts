@@ -55,7 +55,7 @@ function pictureOptions(os: PhoneOs, { from, width, height, videoKbps, patched }
 function soundOptions({ audio, patched }: Transcode) {
   if (audio === 'none') return [];
   // The patch leaves out sound that an edit list puts before zero.
-  const copy = patched ? String.raw`copy -bsf:a noise=drop=lt(pts\,0)` : 'copy';
+  const copy = patched ? String.raw`copy -bsf:a noise=drop=lt(pts*tb\,-0.025)` : 'copy';
   const codec = audio === 'copy' ? copy : `aac -b:a ${audio}k -ac 2 -ar 44100 -rematrix_maxval 1`;
   return words(`-map 0:a:0? -c:a ${codec}`);
 }
