@@ -68,7 +68,9 @@ class HevcDecoder extends CustomVideoDecoder {
     for (const unit of parameterSets(record)) this.decoder.pushNal(unit, 0n);
   }
 
-  decode({ data, microsecondTimestamp }: EncodedPacket) {
+  async decode({ data, microsecondTimestamp }: EncodedPacket) {
+    // A worker can be ended only between tasks, and queued packets would run as one.
+    await new Promise((resolve) => setTimeout(resolve));
     const { decoder, lengthSize } = this;
     const time = BigInt(microsecondTimestamp);
     if (!lengthSize) decoder.pushData(data, time);

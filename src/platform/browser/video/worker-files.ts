@@ -11,10 +11,25 @@ type SyncHandle = {
   close(): void;
 };
 
-export const bytesOf = (file: File): ReadableBytes => ({
-  size: file.size,
-  read: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
-});
+const READ_AHEAD_BYTES = 2 * 2 ** 20;
+
+/** Each read of a file is a call to another process, so a run of reads is fetched in large pieces. */
+export function bytesOf(file: File): ReadableBytes {
+  let held = { start: -Infinity, bytes: new Uint8Array() };
+  return {
+    size: file.size,
+    async read(start, end) {
+      let piece = held;
+      const heldEnd = held.start + held.bytes.length;
+      if (start < held.start || end > heldEnd) {
+        const isRun = start > held.start && start <= heldEnd;
+        const slice = file.slice(start, isRun ? Math.max(end, start + READ_AHEAD_BYTES) : end);
+        held = piece = { start, bytes: new Uint8Array(await slice.arrayBuffer()) };
+      }
+      return piece.bytes.subarray(start - piece.start, end - piece.start);
+    },
+  };
+}
 
 /** Creates a file in the store and holds it open for the length of a task. */
 export async function withNewFile<Result>(

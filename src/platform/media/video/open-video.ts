@@ -28,7 +28,7 @@ export type OpenVideo = {
   picture: Playing<InputVideoTrack>;
   sound: Playing<InputAudioTrack> | null;
   durationS: number;
-  mp4: { outer: Box[]; index: Mp4Index } | null;
+  mp4: { outer: Box[]; index: Mp4Index; isFragmented: boolean } | null;
 };
 
 const READS = 'Snug reads MP4, MOV, WebM and MKV.';
@@ -55,7 +55,7 @@ async function readMp4(file: ReadableBytes): Promise<OpenVideo['mp4']> {
   if (!index && outer.some(({ type }) => type === 'meta')) throw refuse('notVideo');
   const media = outer.filter(({ type }) => type === 'mdat' || type === 'moof');
   if (!index || !media.length || media.some(({ end }) => end > file.size)) throw refuse('cutShort');
-  return { outer, index };
+  return { outer, index, isFragmented: media.some(({ type }) => type === 'moof') };
 }
 
 /** Null for a track with nothing in it. */

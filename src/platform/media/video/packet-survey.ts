@@ -17,6 +17,7 @@ export type Survey = {
 
 const WINDOWS = 8;
 const WINDOW_S = 1.5;
+const UNINDEXED_BYTES = 5 * MB;
 /** One dropped frame doubles a gap, and cameras do drop frames; a still screen waits longer. */
 const STALL_GAPS = 2.5;
 
@@ -31,6 +32,13 @@ const quantile = (values: number[], share: number) =>
 export const isSurveyedWhole = ({ durationS, file }: OpenVideo): boolean =>
   durationS <= WINDOWS * WINDOW_S || (durationS <= 40 && file.size <= 30 * MB);
 
+/** Without a single index, a window costs reading all that is in it. */
+function windowCount({ durationS, file, mp4 }: OpenVideo): number {
+  if (mp4 && !mp4.isFragmented) return WINDOWS;
+  const windowBytes = (file.size / durationS) * WINDOW_S;
+  return Math.max(1, Math.min(WINDOWS, Math.floor(UNINDEXED_BYTES / windowBytes)));
+}
+
 /** Measures a track from its packets' sizes and times, without decoding any. */
 export async function surveyPackets(
   video: OpenVideo,
@@ -41,8 +49,8 @@ export async function surveyPackets(
   const [from, to] = [spans[0]?.from ?? 0, Math.max(...spans.map((span) => span.to))];
   const windows = isSurveyedWhole(video)
     ? [{ start: from, end: to }]
-    : Array.from({ length: WINDOWS }, (_, count) => {
-        const start = from + ((to - from) * count) / WINDOWS;
+    : Array.from({ length: windowCount(video) }, (_, count) => {
+        const start = from + ((to - from) * count) / windowCount(video);
         return { start, end: Math.min(to, start + WINDOW_S) };
       });
 

@@ -10,6 +10,7 @@ import { isSurveyedWhole, surveyPackets } from './packet-survey';
 const UNEVEN_STALLED_SHARE = 0.1;
 /** Camera footage stays over 0.012 even when starved of bits; a still screen is under 0.003. */
 const STILL_BITS_PER_PIXEL = 0.005;
+const AUDIO_PACKETS = 100;
 /** A device with no clock set writes the start of 1904 or 1970. */
 const EARLIEST_CAPTURE = Date.UTC(1971, 0);
 
@@ -41,15 +42,13 @@ async function audioFacts(video: OpenVideo): Promise<AudioFacts | null> {
 
 /** What is left of the media once every sound track is taken off: surer than a sample. */
 async function remainingKbps({ file, input, mp4, picture }: OpenVideo): Promise<number> {
-  const boxes = mp4?.outer ?? [];
-  const media = boxes.filter(({ type }) => type === 'mdat');
-  const isWhole = media.length > 0 && !boxes.some(({ type }) => type === 'moof');
-  const bytes = isWhole ? media.reduce((sum, { body, end }) => sum + end - body, 0) : file.size;
+  const media = mp4?.isFragmented ? undefined : mp4?.outer.filter(({ type }) => type === 'mdat');
+  const bytes = media?.reduce((sum, { body, end }) => sum + end - body, 0) ?? file.size;
   const storedS =
     (await picture.track.computeDuration()) - (await picture.track.getFirstTimestamp());
   let bitsPerS = (bytes * 8) / storedS;
   for (const track of await input.getAudioTracks()) {
-    bitsPerS -= (await track.computePacketStats(200)).averageBitrate;
+    bitsPerS -= (await track.computePacketStats(AUDIO_PACKETS)).averageBitrate;
   }
   return bitsPerS / 1000;
 }
