@@ -11,9 +11,9 @@ const MAX_LOUDNESS_CHANGE_DB = 6;
 /** Sound this far from its picture starts to show. */
 const MAX_LAG_MS = 45;
 
-/** Mono samples from the file's time zero, with any gap filled by silence. */
+/** Mono samples from the file's time zero, with silence in any gap that is more than jitter. */
 function decode(file: string): Int16Array {
-  const onTimeline = `aresample=${RATE}:async=1:first_pts=0:min_hard_comp=0.01`;
+  const onTimeline = `aresample=${RATE}:async=1:first_pts=0:min_hard_comp=0.03`;
   const { out } = ffmpeg(
     '-i',
     file,
