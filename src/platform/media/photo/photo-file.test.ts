@@ -4,6 +4,7 @@ import sharp from 'sharp';
 
 import { Failure } from '@/core/errors';
 
+import { writeExif } from './exif';
 import { readPhotoFacts, withMetadataOnly } from './photo-file';
 
 const FORMATS = ['jpeg', 'png', 'webp', 'avif'];
@@ -206,7 +207,8 @@ test.each([
 
 test("a format that only the platform knows goes by the platform's description", async () => {
   const described = { mimeType: 'image/tiff', width: 60, height: 40 };
-  expect(await factsOf(await picture().tiff().toBuffer(), described)).toMatchObject(described);
+  const raw = writeExif({ orientation: 6, capturedAt: DATE });
+  expect(await factsOf(raw, described)).toMatchObject({ ...described, capturedAt: DATE });
 });
 
 test('the limits are applied from the header alone', async () => {

@@ -19,6 +19,7 @@ const MAX_MEGAPIXELS = 70;
 const MAX_SIDE_PX = 32_000;
 const MAX_FILE_BYTES = 250 * MB;
 const SIGNATURE_BYTES = 64;
+const RAW_TAGS_BYTES = 256 * 1024;
 
 const formats = [jpeg, png, webp, gif, heif, bmp];
 
@@ -63,7 +64,9 @@ export async function readPhotoFacts(file: ReadableBytes, otherwise?: Header): P
   const header =
     (await described?.catch((error) =>
       Promise.reject(isFailure(error) ? error : damaged(error)),
-    )) ?? otherwise;
+    )) ??
+    // RAW formats are TIFF files, so their start is an EXIF block. The sides are already upright.
+    (otherwise && { ...otherwise, orientation: 1, exif: await file.read(0, RAW_TAGS_BYTES) });
   if (!header) {
     const [, kind] =
       strangers.find(([signature]) => signature.test(textAt(head, 0, head.length))) ?? [];
