@@ -82,6 +82,14 @@ test('a reload during an encode leaves an Interrupted job and no partial file', 
   await expect(snug.shown('recent-job').first()).toContainText('Interrupted');
   expect(await statuses(snug)).toEqual(['failed', 'done']);
   expect(await strays(snug)).toEqual([]);
+
+  // A page cannot reach a picked file after a reload, so Retry asks for it.
+  await snug.shown('recent-job').first().click();
+  await snug.button('Retry').click();
+  const chooser = snug.page.waitForEvent('filechooser');
+  await snug.button('Choose').click();
+  await (await chooser).setFiles(shortClip());
+  expect(await snug.compress()).toBeNull();
 });
 
 test('Back during Progress cancels', async ({ snug }) => {

@@ -37,9 +37,11 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <SnugContext value={snug}>
         <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: page } }}>
-          <Stack screenOptions={{ headerShown: false, title: 'Snug' }}>
-            {/* A stray swipe must not throw away a long encode, or fight the split's handle. */}
+          {/* From iOS 26 a swipe anywhere would go back, which fights every slider. */}
+          <Stack
+            screenOptions={{ headerShown: false, title: 'Snug', fullScreenGestureEnabled: false }}>
             <Stack.Screen name="index" />
+            {/* Nor must an edge swipe throw away a long encode, or fight the split's handle. */}
             <Stack.Screen name="progress" options={{ gestureEnabled: false }} />
             <Stack.Screen name="compare/[itemId]" options={{ gestureEnabled: false }} />
           </Stack>

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/space';
@@ -13,11 +12,10 @@ type Props = {
   text: string;
   /** Marks an error or a refusal. */
   problem?: boolean;
-  children?: ReactNode;
 };
 
 /** An icon and a sentence, centred where content would be. */
-export function EmptyState({ icon: Icon, title, text, problem, children }: Props) {
+export function EmptyState({ icon: Icon, title, text, problem }: Props) {
   const palette = usePalette();
   return (
     <View testID={problem ? 'problem' : undefined} style={styles.centre}>
@@ -30,7 +28,6 @@ export function EmptyState({ icon: Icon, title, text, problem, children }: Props
       <Label tone="quiet" centred>
         {text}
       </Label>
-      {children}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/space';
 import { usePalette } from '@/hooks/use-palette';
+import { useSpoken } from '@/hooks/use-spoken';
 
 import { Label } from './label';
 
@@ -21,11 +21,7 @@ export type NoticeProps = { kind: keyof typeof kinds; text: string };
 export function Notice({ kind, text }: NoticeProps) {
   const palette = usePalette();
   const { Icon, tone } = kinds[kind];
-
-  // A browser reads out the alert role by itself; a phone has to be asked.
-  useEffect(() => {
-    if (kind === 'problem') AccessibilityInfo.announceForAccessibility(text);
-  }, [kind, text]);
+  useSpoken(kind === 'info' ? null : text);
 
   return (
     <View testID={kind} role={kind === 'problem' ? 'alert' : 'status'} style={styles.row}>

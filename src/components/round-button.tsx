@@ -12,7 +12,6 @@ type Props = {
   onPress(): void;
   /** Drawn over a picture. */
   overMedia?: boolean;
-  disabled?: boolean;
 };
 
 export function RoundButton({ label, icon: Icon, overMedia, ...rest }: Props) {

@@ -20,7 +20,7 @@ export function Slider({
   return (
     <NativeSlider
       role="slider"
-      aria-label={label}
+      accessibilityLabel={label}
       accessibilityValue={{ text: valueText ?? String(value) }}
       value={value}
       minimumValue={min}

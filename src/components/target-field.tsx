@@ -11,6 +11,7 @@ import {
   type TargetReading,
 } from '@/core/target-input';
 import { usePalette } from '@/hooks/use-palette';
+import { useSpoken } from '@/hooks/use-spoken';
 import { formatBytes } from '@/utils/format';
 
 import { Card } from './card';
@@ -35,6 +36,7 @@ type Props = {
 export function TargetField({ entry, onChange, reading, hint, destinations }: Props) {
   const palette = usePalette();
   const isMistake = reading.problem !== null && entry.text !== '';
+  useSpoken(isMistake ? reading.problem : null);
   return (
     <View style={styles.field}>
       <Card style={styles.box}>

@@ -11,6 +11,11 @@ export function announce(text: string, action?: { label: string; onClick(): void
   toast.success(text, { id: 'announcement', action });
 }
 
+/** For a problem whose screen has been closed. It stays until it is dismissed. */
+export function announceLateProblem(text: string): void {
+  toast.error(text, { id: 'announcement', duration: Infinity, closeButton: true });
+}
+
 export function Toasts() {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();

@@ -11,11 +11,10 @@ type Props = {
   detail?: string;
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
 };
 
 /** A switch whose whole row is its touch target. */
-export function ToggleRow({ label, detail, value, onChange, disabled }: Props) {
+export function ToggleRow({ label, detail, value, onChange }: Props) {
   const palette = usePalette();
   return (
     <Tappable
@@ -23,7 +22,6 @@ export function ToggleRow({ label, detail, value, onChange, disabled }: Props) {
       aria-label={label}
       aria-checked={value}
       accessibilityHint={detail}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, { backgroundColor: palette.card }]}>
       <View style={styles.words}>

@@ -1,12 +1,10 @@
-import { Failure, reasonFor } from './errors';
+import { Failure, fileIsGone, reasonFor, standardMessages } from './errors';
 import type { JobRecord } from './history';
 import { sourceFileIds, type Housekeeping } from './housekeeping';
-import type { MediaKind, Source, SourceFile } from './model';
+import type { Choices, MediaKind, Source, SourceFile } from './model';
 import type { PickedFile, Services } from './ports';
 import type { Draft, StateStore } from './state';
 import { idOf } from './stored-uri';
-
-const UNREADABLE = 'This file could not be read. It may be damaged.';
 
 const sourceFileOf = (file: PickedFile): SourceFile => ({
   sourceUri: file.uri,
@@ -37,7 +35,10 @@ export function createDrafts(services: Services, state: StateStore, housekeeping
   async function readPhoto(file: PickedFile): Promise<Source> {
     const facts = await compressor
       .probePhoto(file)
-      .catch((error) => ({ kind: 'unreadable' as const, reason: reasonFor(error, UNREADABLE) }));
+      .catch((error) => ({
+        kind: 'unreadable' as const,
+        reason: reasonFor(error, standardMessages.Unsupported),
+      }));
     return { ...sourceFileOf(file), ...facts };
   }
 
@@ -66,51 +67,52 @@ export function createDrafts(services: Services, state: StateStore, housekeeping
   }
 
   /** Resolves to whether a draft opened. A refusal is left in `pickProblem`. */
-  async function open(kind: MediaKind, choose: () => Promise<PickedFile[]>): Promise<boolean> {
+  async function open(
+    kind: MediaKind,
+    choose: () => Promise<PickedFile[]>,
+    choices: Choices | null = null,
+  ): Promise<boolean> {
     if (state.getState().picking) return false;
     state.setState({ picking: kind, pickProblem: null });
     let picked: PickedFile[] = [];
     try {
       picked = await choose();
       if (picked.length === 0) return false;
-      await setDraft({ kind, sources: await readAll(kind, picked), choices: null });
+      await setDraft({ kind, sources: await readAll(kind, picked), choices });
       return true;
     } catch (error) {
       await housekeeping.remove(picked.map(({ uri }) => idOf(uri)));
-      state.setState({ pickProblem: reasonFor(error, UNREADABLE) });
+      state.setState({ pickProblem: reasonFor(error, standardMessages.Unsupported) });
       return false;
     } finally {
       state.setState({ picking: null });
     }
   }
 
-  function pick(kind: MediaKind): Promise<boolean> {
+  function pick(kind: MediaKind, choices?: Choices): Promise<boolean> {
     const { limits, preferences } = state.getState();
     const limit = kind === 'video' ? 1 : limits.maxPhotosPerBatch;
-    return open(kind, () =>
-      picker.pick(kind, { limit, needAssetIds: preferences.replaceOriginal }),
+    return open(
+      kind,
+      () => picker.pick(kind, { limit, needAssetIds: preferences.replaceOriginal }),
+      choices,
     );
   }
 
   const pickBundledVideo = (asset: number, fileName: string): Promise<boolean> =>
     open('video', async () => [await picker.pickBundled(asset, fileName)]);
 
-  /** Opens an earlier job's sources and choices again. Rejects if the originals are gone. */
-  async function reopen({ job, settings, entries }: JobRecord): Promise<Draft> {
+  /** Opens an earlier job's sources and choices again. Null if the originals are all gone. */
+  async function reopen({ job, settings, entries }: JobRecord): Promise<Draft | null> {
     const sources = await Promise.all(
       entries.map(async ({ item }): Promise<Source> => {
         if ((await files.sizeOf(item.sourceUri)) !== null) return item;
         const { sourceUri, sourceAssetId, fileName, sourceBytes } = item;
-        const reason = 'Snug no longer has a copy of this original. Choose it again.';
+        const reason = fileIsGone().message;
         return { sourceUri, sourceAssetId, fileName, sourceBytes, kind: 'unreadable', reason };
       }),
     );
-    if (sources.every((source) => source.kind === 'unreadable')) {
-      throw new Failure(
-        'Unsupported',
-        'Snug no longer has a copy of the original. Choose it again from the home screen.',
-      );
-    }
+    if (sources.every((source) => source.kind === 'unreadable')) return null;
     const draft = { kind: job.kind, sources, choices: settings };
     await setDraft(draft);
     return draft;

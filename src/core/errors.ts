@@ -1,6 +1,6 @@
 export type FailureCode = 'Interrupted' | 'Cancelled' | 'Unsupported' | 'NoSpace' | 'NoAccess';
 
-const standardMessages: Record<FailureCode, string> = {
+export const standardMessages: Record<FailureCode, string> = {
   Interrupted: 'Interrupted. Keep Snug open while it compresses.',
   Cancelled: 'Cancelled.',
   Unsupported: 'This file could not be read. It may be damaged.',
@@ -22,6 +22,9 @@ export class Failure extends Error {
 export function isFailure(error: unknown, code?: FailureCode): error is Failure {
   return error instanceof Failure && (code === undefined || error.code === code);
 }
+
+export const fileIsGone = (): Failure =>
+  new Failure('Unsupported', 'This file is no longer here. Choose it again.');
 
 /** What to tell the user. A library's own message is never shown. */
 export function reasonFor(error: unknown, otherwise = 'Something went wrong. Try again.'): string {

@@ -1,3 +1,5 @@
+import { inTurn } from '@/utils/in-turn';
+
 import { reasonFor } from './errors';
 import { parseHistory, serialiseHistory, type History } from './history';
 import type { HistoryFile } from './ports';
@@ -15,7 +17,7 @@ export type HistoryKeeper = ReturnType<typeof createHistoryKeeper>;
 export function createHistoryKeeper(file: HistoryFile, state: StateStore) {
   let known: { text: string | null; history: History } = { text: null, history: [] };
   let unwritten: Change[] = [];
-  let queue = Promise.resolve(true);
+  const queue = inTurn();
 
   const applied = (changes: Change[]) =>
     changes.reduce((history, change) => change(history), known.history);
@@ -45,7 +47,7 @@ export function createHistoryKeeper(file: HistoryFile, state: StateStore) {
 
   /** Resolves to whether the file and the state now agree. Never rejects. */
   function sync(): Promise<boolean> {
-    queue = queue.then(async () => {
+    return queue(async () => {
       const historyProblem = await file.exclusively(readAndWrite).then(
         () => null,
         (error) =>
@@ -54,7 +56,6 @@ export function createHistoryKeeper(file: HistoryFile, state: StateStore) {
       state.setState({ history: applied(unwritten), historyProblem });
       return historyProblem === null;
     });
-    return queue;
   }
 
   function update(change: Change): Promise<boolean> {

@@ -74,18 +74,19 @@ export function createHousekeeping(services: Services, state: StateStore, keeper
   async function sweep(): Promise<void> {
     // A history that was set aside may own any file.
     const ids = (await historyFile.hasSetAside()) ? [] : await files.ids();
-    await files.clearScratch();
-    await release(ids);
-    await evictSources(ids);
+    await Promise.allSettled([files.clearScratch(), release(ids), evictSources(ids)]);
   }
 
   async function clearHistory(): Promise<void> {
+    // The file may hold jobs that were out of reach until now.
+    await keeper.sync();
     const ended = state.getState().history.filter(({ job }) => job.status !== 'running');
     const endedIds = new Set(ended.map(({ job }) => job.id));
     const writing = keeper.update((history) => history.filter(({ job }) => !endedIds.has(job.id)));
     await release(ended.flatMap(recordFileIds));
     // On a full disk the write can succeed only now that the files are gone.
-    if (!(await writing) && !(await keeper.sync())) {
+    await writing;
+    if (!(await keeper.sync())) {
       throw new Failure(
         'Unsupported',
         'The history could not be cleared. Restart Snug and try again.',

@@ -1,6 +1,6 @@
 import { formatBytes } from '@/utils/format';
 
-import { Failure, reasonFor, stopIfAborted } from './errors';
+import { Failure, reasonFor, standardMessages, stopIfAborted } from './errors';
 import { withoutJob, withRecord, type JobRecord } from './history';
 import type { HistoryKeeper } from './history-keeper';
 import { recordFileIds, type Housekeeping } from './housekeeping';
@@ -17,7 +17,6 @@ import { checkStorage, neededBytes } from './storage-check';
 import { planVideo } from './video-plan';
 import { openWorkspace } from './workspace';
 
-export const INTERRUPTED = new Failure('Interrupted').message;
 const FAILED = 'This could not be compressed. Try again, or try other settings.';
 
 /** Runs one job at a time, and records how it ended. */
@@ -82,7 +81,7 @@ export function createJobRunner(
       if (!interrupted) stopIfAborted(own.signal);
       ended = endedRecord(record, resultFor);
     } catch (error) {
-      if (interrupted) ended = failedRecord(record, INTERRUPTED);
+      if (interrupted) ended = failedRecord(record, standardMessages.Interrupted);
       else if (own.signal.aborted) ended = cancelledRecord(record);
       else ended = failedRecord(record, reasonFor(error, FAILED));
     }

@@ -24,12 +24,12 @@ export function titleOf({ entries }: JobRecord): string {
   return only && entries.length === 1 ? only.item.fileName : countOf(entries.length, 'photo');
 }
 
-/** Before and after, over the entries that did not fail. No figure contradicts `targetBytes`. */
+/** Before and after, over the entries that have a file. No figure contradicts `targetBytes`. */
 export function sizesOf(entries: Entry[], targetBytes: number | null) {
   let [before, after] = [0, 0];
   const outcomes = new Set<Output['outcome']>();
   for (const { item, output } of entries) {
-    if (!output || output.outcome === 'failed') continue;
+    if (!output?.outputUri) continue;
     before += item.sourceBytes;
     after += output.outputBytes;
     outcomes.add(output.outcome);
@@ -38,6 +38,7 @@ export function sizesOf(entries: Entry[], targetBytes: number | null) {
   const gained = outcomes.has('smaller');
   const changed = gained || (outcomes.has('already-fits') && from !== to);
   return {
+    afterBytes: after,
     text: changed ? `${from} → ${to}` : formatBytesAgainst(before, targetBytes),
     percentSaved: gained ? percentSaved(before, after) : 0,
   };

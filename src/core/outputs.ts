@@ -1,5 +1,14 @@
+import { inTurn } from '@/utils/in-turn';
+
 import { Failure, isFailure, reasonFor } from './errors';
-import { findRecord, withOutputChange, withoutJob, type Entry, type JobRecord } from './history';
+import {
+  findEntry,
+  findRecord,
+  withOutputChange,
+  withoutJob,
+  type Entry,
+  type JobRecord,
+} from './history';
 import type { HistoryKeeper } from './history-keeper';
 import { recordFileIds, type Housekeeping } from './housekeeping';
 import type { MediaItem, Output } from './model';
@@ -18,8 +27,8 @@ export const isSaveable = (entry: Entry): entry is Deliverable =>
 
 export type SaveReport = {
   saved: Deliverable[];
-  /** Left alone, since the copy from an earlier save is still there. */
-  alreadySaved: Deliverable[];
+  /** Left alone: saved before, though whether that copy is still there cannot be looked up. */
+  savedBefore: Deliverable[];
   failed: { item: MediaItem; reason: string }[];
   /** Access did not allow an album, so the copies are in the main library. */
   outsideAlbum: boolean;
@@ -36,6 +45,8 @@ export function createOutputs(
   keeper: HistoryKeeper,
   housekeeping: Housekeeping,
 ) {
+  const saving = inTurn();
+
   const record = (entries: Deliverable[], change: Partial<Output>) =>
     keeper.update((history) =>
       entries.reduce((next, { item }) => withOutputChange(next, item, change), history),
@@ -50,10 +61,9 @@ export function createOutputs(
     for (const entry of entries) {
       const { savedAssetId, outputUri } = entry.output;
       try {
-        if (savedAssetId && (await gallery.findCopy(savedAssetId, outputUri)) !== 'missing') {
-          report.alreadySaved.push(entry);
-          continue;
-        }
+        const copy = savedAssetId ? await gallery.findCopy(savedAssetId, outputUri) : 'missing';
+        if (copy === 'unknown') report.savedBefore.push(entry);
+        if (copy !== 'missing') continue;
         const { albumName } = state.getState().preferences;
         const { assetId, inAlbum } = await gallery.save(await requireFile(entry), albumName);
         // Not awaited: the writes of a batch then merge, and `save` waits for the last.
@@ -72,19 +82,36 @@ export function createOutputs(
   }
 
   async function download(downloads: Downloads, entries: Deliverable[], report: SaveReport) {
+    if (entries.every(({ output }) => output.savedAssetId)) {
+      report.savedBefore.push(...entries);
+      return;
+    }
     await downloads.download(await Promise.all(entries.map(requireFile)));
     await record(entries, { savedAssetId: DOWNLOADED });
     report.saved.push(...entries);
   }
 
-  /** Rejects with `NoAccess` when the gallery is closed to the app. */
-  async function save(entries: Deliverable[]): Promise<SaveReport> {
-    const report: SaveReport = { saved: [], alreadySaved: [], failed: [], outsideAlbum: false };
-    if (saver.type === 'downloads') await download(saver, entries, report);
-    else if (await saver.canSave()) await addToGallery(saver, entries, report);
-    else throw new Failure('NoAccess');
-    return report;
-  }
+  /** The entries as they are by now, since an earlier save may have ended after the tap. */
+  const current = (entries: Deliverable[]) =>
+    entries
+      .flatMap(({ item }) => findEntry(state.getState().history, item.id) ?? [])
+      .filter(isShareable);
+
+  const forgetSave = ({ item, output }: Deliverable) => ({
+    item,
+    output: { ...output, savedAssetId: null },
+  });
+
+  /** `again` saves whatever was saved before. Rejects with `NoAccess` if the gallery is closed. */
+  const save = (tapped: Deliverable[], again = false): Promise<SaveReport> =>
+    saving(async () => {
+      const entries = again ? current(tapped).map(forgetSave) : current(tapped);
+      const report: SaveReport = { saved: [], savedBefore: [], failed: [], outsideAlbum: false };
+      if (saver.type === 'downloads') await download(saver, entries, report);
+      else if (await saver.canSave()) await addToGallery(saver, entries, report);
+      else throw new Failure('NoAccess');
+      return report;
+    });
 
   /** In a browser that cannot share, a download is the one way for a clean copy to get out. */
   async function share(entries: Deliverable[]): Promise<void> {

@@ -30,11 +30,12 @@ export async function replaceOriginals(
   );
 }
 
-/** What these originals have and their copies lack, besides detail. */
+/** What the copies of these originals lack, besides detail. */
 export function lossesOf(entries: Deliverable[], settings: CompressionSettings): string[] {
   const items = entries.flatMap(({ item }) => (item.kind === 'unreadable' ? [] : item));
   const losses = {
-    location: items.some((item) => item.hasLocation),
+    // Android hides a file's location from the app, so a copy without one proves nothing.
+    location: true,
     HDR: items.some((item) => item.hdr),
     motion: items.some((item) => item.kind === 'photo' && (item.animated || item.hasMotion)),
     sound: items.some((item) => item.kind === 'video' && item.audio && !settings.keepAudio),

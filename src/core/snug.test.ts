@@ -198,6 +198,16 @@ describe('the history', () => {
     expect((await launch()).state.getState().history).toHaveLength(1);
   });
 
+  test('that was out of reach at launch is still cleared', async () => {
+    await finish(await launch());
+    device.historyFails = 'read';
+    const snug = await launch();
+    await expect(snug.clearHistory()).rejects.toThrow('could not be cleared');
+    device.historyFails = null;
+    await snug.clearHistory();
+    expect([fileIds(), stored()]).toEqual([[], []]);
+  });
+
   test('cleared while a job runs keeps that job', async () => {
     const snug = await launch();
     await finish(snug);
@@ -242,8 +252,25 @@ describe('copies of originals', () => {
     const old = await finish(snug, { ...clip, bytes: 300e6 });
     const newest = await finish(snug, { ...clip, bytes: 900e6 });
     expect(fileIds()).toEqual([idOf(old.entries[0].output.outputUri), ...ownedIds(newest)].sort());
-    await expect(snug.drafts.reopen(old)).rejects.toThrow('no longer has a copy');
+    expect(await snug.drafts.reopen(old)).toBeNull();
   });
+});
+
+test('strays are swept even when the libraries’ scratch folders cannot be', async () => {
+  device.files.set('stray', 9);
+  device.services.files.clearScratch = () => Promise.reject(new Error('EPERM'));
+  await launch();
+  expect(fileIds()).toEqual([]);
+});
+
+test('two saves at once make one copy', async () => {
+  const download = (device.services.saver.download = jest.fn(async () => {}));
+  const snug = await launch();
+  const { entries } = await finish(snug);
+  await Promise.all([snug.outputs.save(entries), snug.outputs.save(entries)]);
+  expect(download).toHaveBeenCalledTimes(1);
+  await snug.outputs.save(entries, true);
+  expect(download).toHaveBeenCalledTimes(2);
 });
 
 test('one damaged preference costs none of the others', async () => {

@@ -1,8 +1,9 @@
 import { createDrafts } from './drafts';
+import { standardMessages } from './errors';
 import { createHistoryKeeper } from './history-keeper';
 import { createHousekeeping } from './housekeeping';
 import { failedRecord } from './job-records';
-import { createJobRunner, INTERRUPTED } from './job-runner';
+import { createJobRunner } from './job-runner';
 import type { Choices, PhotoSource } from './model';
 import { createOutputs } from './outputs';
 import type { Services } from './ports';
@@ -35,7 +36,7 @@ export async function launchSnug(services: Services) {
     if (ids.size > 0) {
       await keeper.update((history) =>
         history.map((record) =>
-          ids.has(record.job.id) ? failedRecord(record, INTERRUPTED) : record,
+          ids.has(record.job.id) ? failedRecord(record, standardMessages.Interrupted) : record,
         ),
       );
     }

@@ -72,7 +72,7 @@ export async function launch(initialUrl = '/') {
 export const button = (name) => screen.findByRole('button', { name }, SLOW);
 export const see = (text) => screen.findByText(text, {}, SLOW);
 export const enabled = (name) => screen.findByRole('button', { name, disabled: false }, SLOW);
-export const tap = async (name) => fireEvent.press(await enabled(name));
+export const tap = async (name) => void fireEvent.press(await enabled(name));
 export const choose = (...names) =>
   names.forEach((name) => fireEvent.press(screen.getByRole('radio', { name })));
 

@@ -46,7 +46,7 @@ export function VideoPicture({ url, label, muted, onPlayer, onEnd, onError }: Vi
   return (
     <VideoView
       player={video}
-      aria-label={label}
+      accessibilityLabel={label}
       contentFit="fill"
       nativeControls={false}
       allowsVideoFrameAnalysis={false}

@@ -6,8 +6,8 @@ import { MediaRow } from '@/components/media-row';
 import { Tappable } from '@/components/tappable';
 import { Thumbnail } from '@/components/thumbnail';
 import { radius, space } from '@/constants/space';
+import { standardMessages } from '@/core/errors';
 import type { JobRecord } from '@/core/history';
-import { INTERRUPTED } from '@/core/job-runner';
 import { sizesOf, titleOf, totalTargetOf } from '@/core/job-summary';
 import { usePalette } from '@/hooks/use-palette';
 import { formatDay } from '@/utils/format';
@@ -17,7 +17,7 @@ export function RecentJob({ record }: { record: JobRecord }) {
   const { job, entries } = record;
   const cover = entries.find(({ item }) => item.kind !== 'unreadable');
   const sizes = sizesOf(entries, totalTargetOf(record));
-  const failure = cover?.output?.error === INTERRUPTED ? 'Interrupted' : 'Failed';
+  const failure = cover?.output?.error === standardMessages.Interrupted ? 'Interrupted' : 'Failed';
   const outcome = job.status === 'failed' ? failure : sizes.text;
 
   return (

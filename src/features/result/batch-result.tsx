@@ -19,7 +19,11 @@ import type { ResultActions } from './use-result-actions';
 
 function overallBadge({ settings, entries }: JobRecord): BadgeText {
   if (settings.targetBytes !== null) {
-    const missed = entries.some(({ output }) => output?.targetMet === false);
+    // By what is left: deleting a photo is one way to get a batch under its limit.
+    const missed =
+      settings.targetScope === 'together'
+        ? sizesOf(entries, null).afterBytes > settings.targetBytes
+        : entries.some((entry) => isShareable(entry) && !entry.output.targetMet);
     return missed ? 'Closest reachable' : 'Target met';
   }
   const gained = entries.some(({ output }) => output?.outcome === 'smaller');

@@ -75,6 +75,30 @@ describe('saving', () => {
   });
 });
 
+test('a save that fails after Result has closed still says so', async () => {
+  await finishBatch();
+  const { gallery } = jest.requireActual('@/platform/phone/gallery');
+  let refuse;
+  const save = jest
+    .spyOn(gallery, 'save')
+    .mockReturnValueOnce(new Promise((_, no) => (refuse = no)));
+  await tap('Save all');
+  await tap('Close');
+  await app.button('Video');
+  refuse(new Error('refused'));
+  expect(await see(/^1 file not saved/)).toBeVisible();
+  save.mockRestore();
+});
+
+test('a batch’s total leaves out a deleted output', async () => {
+  const [first] = await finishBatch();
+  await see(/^4 MB → /);
+  fireEvent.press(within(first).getByRole('button', { name: 'Delete output' }));
+  await tap('Delete');
+  await see('Output deleted');
+  expect(screen.queryByText(/^4 MB → /)).toBeNull();
+});
+
 test('Share all opens one sheet with every photo', async () => {
   await finishBatch();
   await tap('Share all');

@@ -48,21 +48,23 @@ export function useSave({ settings }: JobRecord, { attempt, ask, setNotice }: To
   }
 
   async function tell(report: SaveReport) {
-    const { saved, failed } = report;
+    const { saved, savedBefore, failed } = report;
     setSaveProblems(
       Object.fromEntries(failed.map(({ item, reason }) => [item.id, `Not saved. ${reason}`])),
     );
     if (saved.length > 0) announce(savedWords(report, gallery && albumName));
-    else if (failed.length === 0) announce('Already in your gallery');
+    else if (savedBefore.length > 0) {
+      announce('Already saved', { label: 'Save again', onClick: () => save(savedBefore, true) });
+    } else if (failed.length === 0) announce('Already in your gallery');
     if (gallery && replaceOriginal) await offerReplace(gallery, saved);
     if (failed.length > 0) setNotice({ kind: 'problem', text: failedSaveWords(report) });
   }
 
-  const saveNow = (entries: Deliverable[]) =>
+  const save = (entries: Deliverable[], again = false): Promise<void> =>
     attempt(() => {
       setIsSaving(true);
       return outputs
-        .save(entries)
+        .save(entries, again)
         .finally(() => setIsSaving(false))
         .then(tell, (error) => {
           if (!isFailure(error, 'NoAccess')) throw error;
@@ -71,17 +73,10 @@ export function useSave({ settings }: JobRecord, { attempt, ask, setNotice }: To
         });
     });
 
-  function save(entries: Deliverable[]) {
-    // A download cannot be looked up afterwards, so a second one is left to the user.
-    if (!gallery && entries.every(({ output }) => output.savedAssetId)) {
-      announce('Already saved', { label: 'Download again', onClick: () => saveNow(entries) });
-    } else saveNow(entries);
-  }
-
   const resume = useEffectEvent(async () => {
     const entries = awaitingAccess.current;
     awaitingAccess.current = null;
-    if (entries && (await gallery?.canSave())) saveNow(entries);
+    if (entries && (await gallery?.canSave())) save(entries);
   });
   const isFocused = useIsFocused();
   useEffect(() => {

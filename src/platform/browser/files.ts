@@ -1,4 +1,4 @@
-import { Failure } from '@/core/errors';
+import { fileIsGone } from '@/core/errors';
 import type { FileStore } from '@/core/ports';
 import { extensionOf, idOf, nameOf, type StoredUri } from '@/core/stored-uri';
 import { mimeTypeFor } from '@/utils/mime-types';
@@ -30,7 +30,7 @@ async function find(uri: StoredUri): Promise<File | null> {
 /** The file behind a URI, named and typed. It is a handle: nothing is read into memory. */
 export async function fileAt(uri: StoredUri): Promise<File> {
   const file = await find(uri);
-  if (!file) throw new Failure('Unsupported', 'This file is no longer here. Choose it again.');
+  if (!file) throw fileIsGone();
   return file;
 }
 
