@@ -38,6 +38,8 @@ async function writing<Result>(uri: StoredUri, work: Promise<Result>): Promise<R
     return await work;
   } catch (error) {
     await removePartial(uri);
+    // After Cancel, the user is likely to try again.
+    writer.warm();
     throw asFailure(error);
   }
 }

@@ -16,7 +16,8 @@ export type Transcode = {
 
 /** Sound runs this far ahead of the picture and no further, so that the two are stored close. */
 const SOUND_LEAD_S = 3;
-const PROGRESS_STEP = 0.005;
+/** Each report redraws the screen, on the cores that are encoding. */
+const PROGRESS_EVERY_MS = 150;
 
 /** Encodes picture and sound side by side. Together they come to the attempt's size. */
 export async function transcode(
@@ -27,23 +28,29 @@ export async function transcode(
   const picture = await addPicture(job, () => sound?.expectedBytes() ?? 0);
   await job.output.start();
 
-  let pictureS = 0;
-  let reported = 0;
+  // How far each has got; a track that has ended holds nothing up.
+  const reachedS = { picture: 0, sound: sound ? 0 : Infinity };
+  let reportedMs = -Infinity;
   let wakeSound = () => {};
-  const advance = (seconds: number) => {
-    pictureS = seconds;
-    wakeSound();
-    const fraction = Math.min(1, seconds / job.video.durationS);
-    if (fraction >= reported + PROGRESS_STEP) onProgress((reported = fraction));
-  };
-  const waitForPicture = async (seconds: number) => {
-    while (seconds > pictureS + SOUND_LEAD_S) {
+
+  function advance(track: keyof typeof reachedS, seconds: number) {
+    reachedS[track] = Math.max(reachedS[track], seconds);
+    if (track === 'picture') wakeSound();
+    if (performance.now() - reportedMs < PROGRESS_EVERY_MS) return;
+    reportedMs = performance.now();
+    onProgress(Math.min(1, Math.min(reachedS.picture, reachedS.sound) / job.video.durationS));
+  }
+
+  async function waitForPicture(seconds: number) {
+    advance('sound', seconds);
+    while (seconds > reachedS.picture + SOUND_LEAD_S) {
       await new Promise<void>((resolve) => (wakeSound = resolve));
     }
-  };
+  }
 
   await Promise.all([
-    picture.run(advance).then(() => advance(Infinity)),
-    sound?.run(waitForPicture),
+    picture.run((seconds) => advance('picture', seconds)).then(() => advance('picture', Infinity)),
+    sound?.run(waitForPicture).then(() => advance('sound', Infinity)),
   ]);
+  onProgress(1);
 }
