@@ -12,8 +12,8 @@ import { Platform } from 'react-native';
 
 import { Failure } from '@/core/errors';
 import type { Gallery, LibraryAccess } from '@/core/ports';
+import { inTurn } from '@/utils/in-turn';
 
-import { inTurn } from './in-turn';
 import { existingFileAt, failureFor, fileAt } from './store';
 
 const KINDS: GranularPermission[] = ['photo', 'video'];

@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
 import type { HistoryFile } from '@/core/ports';
+import { inTurn } from '@/utils/in-turn';
 
-import { inTurn } from './in-turn';
 import { deleteIfPresent, failureFor } from './store';
 
 // Expo can neither write nor replace a file in one step, so new text takes three names in turn.

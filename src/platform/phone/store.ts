@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { Failure, isFailure } from '@/core/errors';
+import { Failure, fileIsGone, isFailure } from '@/core/errors';
 import { idOf, nameOf, type StoredUri } from '@/core/stored-uri';
 import { MB } from '@/constants/units';
 
@@ -34,8 +34,7 @@ export const fileAt = (uri: StoredUri): File =>
 /** The file behind a URI, which the system may have purged. */
 export function existingFileAt(uri: StoredUri): File {
   const file = fileAt(uri);
-  if (!file.exists)
-    throw new Failure('Unsupported', 'This file is no longer here. Choose it again.');
+  if (!file.exists) throw fileIsGone();
   return file;
 }
 

@@ -169,7 +169,7 @@ describe.each(['ios', 'android'])('a video job on %s', (os) => {
   test.each(os === 'ios' ? ['encoding', 'finalising'] : ['starting', 'encoding', 'finalising'])(
     'cancelled while %s, ends at once, leaves nothing and spares the next job',
     async (stage) => {
-      jest.useFakeTimers();
+      jest.useFakeTimers({ advanceTimers: true });
       await pick(syntheticVideo());
       const [held, ended] = [holdAt(stage), run()];
       const goOn = await held;

@@ -3,8 +3,8 @@ import { Video } from 'react-native-compressor';
 
 import { Failure, stopIfAborted } from '@/core/errors';
 import type { VideoAttempt } from '@/core/ports';
+import { inTurn } from '@/utils/in-turn';
 
-import { inTurn } from '../in-turn';
 import { sweepEncoderFiles } from '../scratch';
 import { failureFor } from '../store';
 
