@@ -77,7 +77,7 @@ test('what an edit list cuts from the end stays cut', async ({ snug }) => {
   expect(probe(file).durationMs).toBeLessThan(1050);
 });
 
-test('a starved 60 fps video is halved evenly, scaled cleanly, and lands on its target', async ({
+test('a starved 60 fps video is thinned evenly, scaled cleanly, and lands on its target', async ({
   snug,
 }) => {
   const source = makeVideo({

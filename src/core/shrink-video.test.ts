@@ -26,7 +26,8 @@ async function shrink(facts, choices, kbpsFor = obedient, readBack = {}) {
   const compressor = {
     videoAbilities: abilitiesWith(),
     probeVideo: async () => ({ ...source, hasLocation: false, ...readBack }),
-    cleanVideo: async (from, uri) => write(`${uri}#clean`, from.sourceBytes, from),
+    cleanVideo: async (from, uri) =>
+      write(`${uri}#${from.audio ? 'clean' : 'silent'}`, from.sourceBytes, from),
     async compressVideo(_, attempt) {
       const bytes = bytesAt(kbpsFor(attempt) + attempt.audioKbps, source.durationMs);
       attempts.push(attempt);
@@ -108,6 +109,17 @@ describe('a level', () => {
 test('a source that cannot be beaten is copied clean, without an encode', async () => {
   const result = await shrink({ sourceBitrateKbps: 100 }, atLevel('strong'));
   expect(result).toMatchObject({ outcome: 'no-gain', attempts: 0, kept: ['1/out.mp4#clean'] });
+});
+
+test('with sound turned off, that copy has none', async () => {
+  const result = await shrink({ sourceBitrateKbps: 10 }, atLevel('strong', { keepAudio: false }));
+  expect(result.kept).toEqual(['1/out.mp4#silent']);
+});
+
+test('without its sound, a video may end with its picture', async () => {
+  const silent = atLevel('strong', { keepAudio: false });
+  const result = await shrink({ pictureMs: 40_000 }, silent, obedient, { durationMs: 40_000 });
+  expect(result.outcome).toBe('smaller');
 });
 
 test('4K that the encoder refuses is written at 1080p, with a note', async () => {

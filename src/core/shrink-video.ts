@@ -31,7 +31,9 @@ async function checked(
     throw refuse('without a picture', cause);
   });
   if (wantsAudio && !facts.audio) throw refuse('without its sound');
-  if (Math.abs(facts.durationMs - source.durationMs) > lengthToleranceMs(source.durationMs)) {
+  const leastMs = (wantsAudio ? null : source.pictureMs) ?? source.durationMs;
+  const errorMs = Math.max(leastMs - facts.durationMs, facts.durationMs - source.durationMs);
+  if (errorMs > lengthToleranceMs(source.durationMs)) {
     throw refuse('with the wrong length');
   }
   if (!facts.hasLocation) return file;
@@ -95,7 +97,8 @@ export async function shrinkVideo(
       signal,
     );
 
-  const untouched = plan.noGain ? await cleanCopy(source, context) : null;
+  const copy = () => cleanCopy(choices.keepAudio ? source : { ...source, audio: null }, context);
+  const untouched = plan.noGain ? await copy() : null;
   if (untouched) return end('no-gain', untouched);
 
   let attempt = plan.attempt;
@@ -121,5 +124,5 @@ export async function shrinkVideo(
   }
 
   if (best.bytes < source.sourceBytes) return end('smaller', best);
-  return end('no-gain', (plan.noGain ? null : await cleanCopy(source, context)) ?? best);
+  return end('no-gain', (plan.noGain ? null : await copy()) ?? best);
 }

@@ -19,6 +19,8 @@ export const videoFacts = v.object({
   width: v.number(),
   height: v.number(),
   durationMs: v.number(),
+  /** The picture's own length, which is shorter where the sound runs on. */
+  pictureMs: v.optional(v.number()),
   /** Of the video track alone. */
   sourceBitrateKbps: v.number(),
   /** Frames divided by duration. */

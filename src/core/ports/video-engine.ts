@@ -42,7 +42,8 @@ export type VideoEngine = {
   ): Promise<Encoded>;
   /**
    * Copies picture and sound without loss into the container that `outputUri` names (mp4, webm or
-   * mkv), leaving out location and every other track and keeping the capture date.
+   * mkv), leaving out location and every other track and keeping the capture date. A source
+   * given with no `audio` is copied without sound.
    */
   cleanVideo(source: VideoSource, outputUri: StoredUri, signal: AbortSignal): Promise<Encoded>;
   /** Writes an upright JPEG of an early frame, at list size. */

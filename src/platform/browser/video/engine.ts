@@ -7,6 +7,8 @@ import { bridgeTo } from '../worker-bridge';
 import type { VideoWorker } from './video.worker';
 
 const AUDIO_KBPS = 96;
+/** 60, with room for error. Chromium's encoder budgets for no more, and overshoots past it. */
+const TOP_FPS = 63;
 const THUMBNAIL = { seconds: 0, longEdgePx: 480, quality: 0.8 };
 const FULL_FRAME = { longEdgePx: Infinity, quality: 0.97 };
 const REMOVE_RETRY_MS = 10;
@@ -47,7 +49,7 @@ async function writing<Result>(uri: StoredUri, work: Promise<Result>): Promise<R
 export const videoEngine: VideoEngine = {
   videoAbilities: {
     minBitsPerPixel: 0.07,
-    fpsFor: (sourceFps) => sourceFps,
+    fpsFor: (sourceFps) => sourceFps / Math.ceil(sourceFps / TOP_FPS),
     lowersFrameRate: true,
     audioKbpsFor: ({ undecodable }) => (undecodable ? null : AUDIO_KBPS),
     workingCopies: 1,
@@ -66,8 +68,9 @@ export const videoEngine: VideoEngine = {
     return { uri, bytes, width, height };
   },
 
-  async cleanVideo({ sourceUri, capturedAt, width, height }, uri, signal) {
-    const input = { file: await fileAt(sourceUri), uri, extension: extensionOf(uri), capturedAt };
+  async cleanVideo({ sourceUri, capturedAt, audio, width, height }, uri, signal) {
+    const options = { extension: extensionOf(uri), capturedAt, silent: !audio };
+    const input = { file: await fileAt(sourceUri), uri, ...options };
     const bytes = await writing(uri, writer.call('clean', input, { signal }));
     return { uri, bytes, width, height };
   },

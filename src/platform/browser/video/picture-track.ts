@@ -3,6 +3,7 @@ import { EncodedPacket, EncodedVideoPacketSource } from 'mediabunny';
 import { Failure } from '@/core/errors';
 import { isScreenRecording } from '@/core/video-picture';
 import { bytesAt } from '@/core/video-plan';
+import { endOf } from '@/platform/media/video/open-video';
 
 import { framePreparer } from './frame-preparer';
 import { h264Config } from './h264-config';
@@ -49,7 +50,7 @@ export async function addPicture(job: Transcode, soundBytes: () => number) {
   const target = new EncodedVideoPacketSource('avc');
   output.addVideoTrack(target, { rotation, flip });
 
-  const endS = Math.max(...spans.map(({ from, to, at }) => at + to - from));
+  const endS = endOf(spans);
   const indexBytes =
     INDEX_BYTES.header +
     endS *

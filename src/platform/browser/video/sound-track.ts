@@ -9,7 +9,7 @@ import {
 
 import type { AudioFacts } from '@/core/video-facts';
 import { packetsOf } from '@/platform/media/video/copy-clean';
-import type { Playing } from '@/platform/media/video/open-video';
+import { endOf, type Playing } from '@/platform/media/video/open-video';
 
 import { toStereo } from './downmix';
 import { playedSamples, SLIP_S } from './sound-samples';
@@ -88,7 +88,7 @@ export function addSound(job: Transcode): { run: Run; expectedBytes(): number } 
 
   const copies = canCopy(video.sound, source.audio, attempt.audioKbps);
   const bytesPerS = ((copies ? source.audio.kbps : attempt.audioKbps) * 1000) / 8;
-  const endS = Math.max(...video.sound.spans.map(({ from, to, at }) => at + to - from));
+  const endS = endOf(video.sound.spans);
   let [bytes, writtenS] = [0, 0];
   const count = (packet: EncodedPacket) => {
     bytes += packet.byteLength;

@@ -3,9 +3,9 @@ import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import type { VideoAttempt } from '@/core/ports';
 import type { StoredUri } from '@/core/stored-uri';
 import type { VideoFacts } from '@/core/video-facts';
-import { copyClean } from '@/platform/media/video/copy-clean';
+import { copyClean, type CopyOptions } from '@/platform/media/video/copy-clean';
 import { withVideo, type OpenVideo } from '@/platform/media/video/open-video';
-import { writeVideo, type WriteOptions } from '@/platform/media/video/write-video';
+import { writeVideo } from '@/platform/media/video/write-video';
 
 import { serve } from '../worker-server';
 import { drawStill, probe, requireDecoder, type Still } from './inspect';
@@ -23,7 +23,7 @@ const api = {
   still: ({ file, ...still }: { file: File } & Still) =>
     withDecodable(file, (video) => drawStill(video, still)),
 
-  clean: ({ file, uri, ...options }: Task & WriteOptions) =>
+  clean: ({ file, uri, ...options }: Task & CopyOptions) =>
     withNewFile(uri, (target) => copyClean(bytesOf(file), target, options)),
 
   compress: (

@@ -18,6 +18,7 @@ type Lane = { packets: AsyncGenerator<EncodedPacket>; add(packet: EncodedPacket)
 export type CopyOptions = WriteOptions & {
   /** States another shape for the picture, before rotation. Its pixels stay as they are. */
   shownAs?: { width: number; height: number };
+  silent?: boolean;
 };
 
 const cannotCopy = () => new Failure('Unsupported', 'This video cannot be copied without loss.');
@@ -46,7 +47,7 @@ export async function* packetsOf({ track, spans: [span, ...more] }: Playing<Inpu
 async function addLanes(
   { picture, sound }: OpenVideo,
   output: Output,
-  { shownAs }: CopyOptions,
+  { shownAs, silent }: CopyOptions,
 ): Promise<Lane[]> {
   const codecs = output.format.getSupportedCodecs();
   const videoCodec = await picture.track.getCodec();
@@ -65,7 +66,7 @@ async function addLanes(
   const lanes: Lane[] = [
     { packets: packetsOf(picture), add: (p) => frames.add(p, { decoderConfig: shaped }) },
   ];
-  if (!sound) return lanes;
+  if (!sound || silent) return lanes;
 
   const audioCodec = await sound.track.getCodec();
   const audioConfig = await sound.track.getDecoderConfig();

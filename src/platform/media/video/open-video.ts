@@ -31,6 +31,10 @@ export type OpenVideo = {
   mp4: { outer: Box[]; index: Mp4Index; isFragmented: boolean } | null;
 };
 
+/** When the last of some spans has played, in seconds. */
+export const endOf = (spans: Span[]): number =>
+  Math.max(...spans.map(({ from, to, at }) => at + to - from));
+
 const READS = 'Snug reads MP4, MOV, WebM and MKV.';
 const refusals = {
   empty: 'This file is empty.',
@@ -101,7 +105,7 @@ async function open(file: ReadableBytes, input: Input): Promise<OpenVideo> {
 
   const spans = [...picture.spans, ...(sound?.spans ?? [])];
   const start = Math.min(...spans.map(({ at }) => at));
-  const end = Math.max(...spans.map(({ from, to, at }) => at + to - from));
+  const end = endOf(spans);
   const stated = mp4 ? null : await input.getDurationFromMetadata();
   if (stated && isWellShortOf(await input.computeDuration(), stated)) throw refuse('cutShort');
   if (!(end > start)) throw refuse('noPicture');

@@ -57,6 +57,12 @@ test.each([
   expect(bytes).toBe(copy.size);
 });
 
+test('a silent copy has no sound', async () => {
+  const copy = inMemory();
+  await copyClean(await video(), copy, { extension: 'mp4', capturedAt: null, silent: true });
+  expect((await readVideoFacts(copy)).audio).toBeNull();
+});
+
 test('a cancelled copy stops', async () => {
   const options = { extension: 'mp4', capturedAt: null, signal: AbortSignal.abort() };
   await expect(copyClean(await video(), inMemory(), options)).rejects.toThrow('Cancelled');

@@ -4,7 +4,7 @@ import type { AudioFacts, VideoFacts } from '@/core/video-facts';
 
 import type { ReadableBytes } from '../bytes';
 import { LOCATION_NAMES, mp4HasLocation } from './mp4-location';
-import { withVideo, type OpenVideo } from './open-video';
+import { endOf, withVideo, type OpenVideo } from './open-video';
 import { isSurveyedWhole, surveyPackets } from './packet-survey';
 
 const UNEVEN_STALLED_SHARE = 0.1;
@@ -65,6 +65,7 @@ export async function describeVideo(video: OpenVideo): Promise<VideoFacts> {
     width,
     height,
     durationMs: Math.max(1, Math.round(video.durationS * 1000)),
+    pictureMs: Math.round(endOf(picture.spans) * 1000),
     sourceBitrateKbps: remaining > 0 ? remaining : frames.kbps,
     fps: frames.packetsPerS,
     unevenFrames: frames.stalledShare > UNEVEN_STALLED_SHARE,
