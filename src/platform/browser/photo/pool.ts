@@ -38,10 +38,11 @@ function createSlot() {
     release() {
       slot.holds = null;
       const isSpent = ++photosDone % PHOTOS_PER_WORKER === 0;
-      // The call only fails when the worker has ended, which frees the photo too.
-      void slot.run(async (call) =>
-        isSpent ? bridge.stop() : call('release', undefined).catch(() => {}),
-      );
+      void slot.run(async (call) => {
+        // It only fails when the worker has ended, which frees the photo too.
+        await call('release', undefined).catch(() => {});
+        if (isSpent) bridge.stop();
+      });
     },
   };
   return slot;
