@@ -11,7 +11,7 @@ const WELL_USED = 0.9;
 /** A photo this far under its share had no use for more. */
 const SATISFIED = 0.85;
 const MAX_CORRECTIONS = 2;
-/** Decoded, this is 400 MB: four 24 MP photos, or two of 50 MP. */
+/** Decoded, this is 400 MB: three 33 MP photos, or two of 50 MP. */
 const MAX_PIXELS_AT_ONCE = 102_000_000;
 
 type Entry = { source: PhotoSource; index: number; shareBytes: number; result: Shrunk };

@@ -4,8 +4,11 @@ import { createQueue } from '../../media/photo/queue';
 import { bridgeTo } from '../worker-bridge';
 import type { PhotoWorkerApi } from './photo.worker';
 
-/** Two at least, so that thumbnails have a worker while an estimate holds another. */
-export const POOL_SIZE = Math.min(4, Math.max(2, navigator.hardwareConcurrency));
+/**
+ * Two at least, so that thumbnails have a worker while an estimate holds another. On four cores a
+ * fourth is no faster, since the page needs one, and it raises the peak memory.
+ */
+export const POOL_SIZE = Math.min(3, Math.max(2, navigator.hardwareConcurrency));
 /** A worker that has decoded HEIC keeps that memory until it ends. */
 const IDLE_MS = 30_000;
 /** A worker's spent buffers wait long for collection. Replacing it keeps a long batch's memory flat. */
