@@ -28,7 +28,7 @@ const LEVEL_MISS = 1.2;
 const LEVEL_RETRY_FROM_MS = 3000;
 
 /** The latest encode. `count` includes it. */
-export type Tried = { attempt: VideoAttempt; bytes: number; count: number };
+type Tried = { attempt: VideoAttempt; bytes: number; count: number };
 
 /** Dropping frames is not counted on to lower a floor: the frames that are left differ more. */
 const area = ({ width, height }: Picture) => width * height;

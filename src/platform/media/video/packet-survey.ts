@@ -4,7 +4,7 @@ import { MB } from '@/constants/units';
 
 import type { OpenVideo, Playing } from './open-video';
 
-export type Survey = {
+type Survey = {
   kbps: number;
   packetsPerS: number;
   /** The share of the time that is spent in gaps well over the usual one. */
