@@ -33,12 +33,10 @@ export function createDrafts(services: Services, state: StateStore, housekeeping
   }
 
   async function readPhoto(file: PickedFile): Promise<Source> {
-    const facts = await compressor
-      .probePhoto(file)
-      .catch((error) => ({
-        kind: 'unreadable' as const,
-        reason: reasonFor(error, standardMessages.Unsupported),
-      }));
+    const facts = await compressor.probePhoto(file).catch((error) => ({
+      kind: 'unreadable' as const,
+      reason: reasonFor(error, standardMessages.Unsupported),
+    }));
     return { ...sourceFileOf(file), ...facts };
   }
 
