@@ -114,6 +114,13 @@ describe.each(['ios', 'android'])('a video job on %s', (os) => {
     expect(cachedNames()).toEqual(['clip-small.mp4', 'source.mp4']);
   });
 
+  test('leaves the sound out of a video that cannot get smaller, when it is turned off', async () => {
+    await pick(syntheticVideo({ kbps: 20, audioKbps: 64 }));
+    const output = await run({ ...strong, keepAudio: false });
+    expect(output.outcome).toBe('no-gain');
+    expect((await readBack(output)).audio).toBeNull();
+  });
+
   test('goes by the picker’s figures for a file with a UTF-16 tag', async () => {
     const content = Buffer.from(await syntheticVideo({ tags: { title: 'ab' } }));
     content.writeUInt32BE(2, content.indexOf('data', content.indexOf('ilst')) + 4);

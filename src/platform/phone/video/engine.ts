@@ -82,17 +82,23 @@ export const videoEngine: VideoEngine = {
       return { uri: attempt.outputUri, bytes: target.size, ...sides };
     }),
 
-  cleanVideo: ({ sourceUri, mimeType, hasLocation, capturedAt, width, height }, uri, signal) =>
+  cleanVideo: (
+    { sourceUri, mimeType, audio, hasLocation, capturedAt, width, height },
+    uri,
+    signal,
+  ) =>
     writing(uri, async (target) => {
       const { remux } = await loadContainer();
       const input = existingFileAt(sourceUri);
       const extension = extensionOf(uri);
-      await remux(input, target, { extension, capturedAt, signal }).catch((error) => {
-        // A phone takes old formats, such as 3GP, that mediabunny cannot copy.
-        const isFineAsItIs = !hasLocation && extensionFor(mimeType) === extension;
-        if (!isFineAsItIs || !isFailure(error, 'Unsupported')) throw error;
-        return input.copy(target, { overwrite: true });
-      });
+      await remux(input, target, { extension, capturedAt, silent: !audio, signal }).catch(
+        (error) => {
+          // A phone takes old formats, such as 3GP, that mediabunny cannot copy.
+          const isFineAsItIs = audio && !hasLocation && extensionFor(mimeType) === extension;
+          if (!isFineAsItIs || !isFailure(error, 'Unsupported')) throw error;
+          return input.copy(target, { overwrite: true });
+        },
+      );
       return { uri, bytes: target.size, width, height };
     }),
 
