@@ -12,7 +12,7 @@ import { MOST_OVER_PLAN, rateAim } from './rate-aim';
 import type { Transcode } from './transcode';
 
 /** Frames waiting in the encoder: enough to keep it busy while the next is decoded. */
-const QUEUED_FRAMES = 3;
+const QUEUED_FRAMES = 8;
 /** The index holds a header, and an entry for each frame and each packet of sound. */
 const INDEX_BYTES = { header: 1_300, perFrame: 6, perSecondOfSound: 220 };
 
