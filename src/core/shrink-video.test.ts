@@ -17,14 +17,14 @@ const floored =
     Math.max(videoKbps, kbpsAt240p * ((width * height) / (426 * 240)) ** exponent);
 
 /** Runs a job on an encoder that makes `kbpsFor(attempt)`, and whose outputs read as `readBack`. */
-async function shrink(facts, choices, kbpsFor = obedient, readBack = {}) {
+async function shrink(facts, choices, kbpsFor = obedient, readBack = {}, abilities = {}) {
   const source = videoSource(facts);
   const attempts = [];
   const kept = new Set();
   let count = 0;
   const write = (uri, bytes, { width, height }) => (kept.add(uri), { uri, bytes, width, height });
   const compressor = {
-    videoAbilities: abilitiesWith(),
+    videoAbilities: { ...abilitiesWith(), ...abilities },
     probeVideo: async () => ({ ...source, hasLocation: false, ...readBack }),
     cleanVideo: async (from, uri) =>
       write(`${uri}#${from.audio ? 'clean' : 'silent'}`, from.sourceBytes, from),
@@ -109,6 +109,13 @@ describe('a level', () => {
 test('a source that cannot be beaten is copied clean, without an encode', async () => {
   const result = await shrink({ sourceBitrateKbps: 100 }, atLevel('strong'));
   expect(result).toMatchObject({ outcome: 'no-gain', attempts: 0, kept: ['1/out.mp4#clean'] });
+});
+
+test('HDR gets a note only from an engine that may leave it pale', async () => {
+  const noteFor = async (hdr, mayLeaveHdrPale) =>
+    (await shrink({ hdr }, atLevel('strong'), obedient, {}, { mayLeaveHdrPale })).note;
+  expect(await noteFor(true, true)).toMatch(/^Some phones make HDR look paler/);
+  expect([await noteFor(true, false), await noteFor(false, true)]).toEqual([null, null]);
 });
 
 test('with sound turned off, that copy has none', async () => {

@@ -123,6 +123,12 @@ export async function shrinkVideo(
     if (file.bytes < best.bytes) best = file;
   }
 
-  if (best.bytes < source.sourceBytes) return end('smaller', best);
+  if (best.bytes < source.sourceBytes) {
+    if (source.hdr && abilities.mayLeaveHdrPale) {
+      note =
+        `${note ?? ''} Some phones make HDR look paler, so compare it before you send it.`.trim();
+    }
+    return end('smaller', best);
+  }
   return end('no-gain', (plan.noGain ? null : await copy()) ?? best);
 }

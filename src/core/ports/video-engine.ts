@@ -13,6 +13,8 @@ export type VideoAbilities = {
   lowersFrameRate: boolean;
   /** The rate it writes for this sound, or null where it would corrupt or drop it. */
   audioKbpsFor(audio: AudioFacts): number | null;
+  /** Whether HDR is tone-mapped depends on the device, and the engine cannot tell. */
+  mayLeaveHdrPale?: boolean;
   /** How many copies of the output are on disk at once while it finishes. */
   workingCopies: number;
 };

@@ -28,6 +28,8 @@ const android: VideoAbilities = {
     AAC_LC.test(codec) && COPIED_RATES_HZ.includes(sampleRateHz) && channels <= MAX_COPIED_CHANNELS
       ? Math.max(1, kbps)
       : null,
+  // Only some decoders tone-map, and none before Android 12.
+  mayLeaveHdrPale: true,
   // It makes a second copy to put the index first.
   workingCopies: 2,
 };
