@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -11,6 +11,7 @@ import { space } from '@/constants/space';
 import { overallFraction, type Run } from '@/core/state';
 import { goBack, goHome } from '@/hooks/navigation';
 import { useJustAppeared } from '@/hooks/use-just-appeared';
+import { useRows } from '@/hooks/use-rows';
 import { useSnug } from '@/hooks/use-snug';
 import { formatTimeLeft } from '@/utils/format';
 
@@ -49,8 +50,7 @@ export function ProgressScreen({ run }: { run: Run }) {
   }, [jobs]);
 
   const isBatch = sources.length > 1;
-  // Fifty rows are drawn in slices after the screen, so that it never freezes.
-  const rows = useDeferredValue(sources, sources.slice(0, 8));
+  const rows = useRows(sources);
   const finished = fractions.filter((fraction) => fraction === 1).length;
 
   return (

@@ -1,5 +1,4 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -10,6 +9,7 @@ import type { JobRecord } from '@/core/history';
 import { sizesOf, titleOf, totalTargetOf, type Badge as BadgeText } from '@/core/job-summary';
 import { isSaveable, isShareable } from '@/core/outputs';
 import { goHome } from '@/hooks/navigation';
+import { useRows } from '@/hooks/use-rows';
 
 import { Badge } from './badge';
 import { BatchItem } from './batch-item';
@@ -45,8 +45,7 @@ export function BatchResult({ record, actions }: { record: JobRecord; actions: R
     ) : (
       <Badge large kind={overallBadge(record)} />
     );
-  // Fifty rows are drawn in slices after the screen, so that it never freezes.
-  const rows = useDeferredValue(entries, []);
+  const rows = useRows(entries);
   const retry =
     job.status === 'failed' ? (
       <Button label="Retry" look="primary" icon={RotateCw} onPress={actions.retry} />
