@@ -6,6 +6,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   // One encode already keeps several cores busy.
   workers: 2,
+  // Storing the release for offline use costs every test a second or two.
+  use: { serviceWorkers: 'block' },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
 });

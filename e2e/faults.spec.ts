@@ -134,7 +134,6 @@ test('a disk that fills during a job says so and leaves no partial file', async 
   await snug.pick('video', longClip());
   const devtools = await context.newCDPSession(snug.page);
   // The storage check is told of more room than the browser then gives.
-  await snug.page.evaluate(() => navigator.serviceWorker.ready);
   const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin: baseURL });
   await devtools.send('Storage.overrideQuotaForOrigin', {
     origin: baseURL,

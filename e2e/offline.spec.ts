@@ -9,7 +9,9 @@ import { expect, test } from './support/test';
 
 const stored = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
-test('check 11: once loaded, Snug compresses and reloads with the network off', async ({
+test.use({ serviceWorkers: 'allow' });
+
+test('11: offline. Once loaded, Snug compresses and reloads with the network off', async ({
   snug,
   page,
   context,

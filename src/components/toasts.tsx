@@ -27,6 +27,7 @@ export function Toasts() {
       duration={3000}
       // The default animations do not run in a browser.
       animation={{ enter: FadeIn, exit: FadeOut }}
+      positionerStyle={{ maxWidth: size.column, alignSelf: 'center' }}
       toastOptions={{
         style: { backgroundColor: palette.raised },
         titleStyle: { ...typeScale.detailStrong, color: palette.text },

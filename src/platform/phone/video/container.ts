@@ -22,7 +22,7 @@ const UNREAD_SOUND = { codec: 'unknown', kbps: 128, channels: 2, sampleRateHz: 4
 const codecNames: Record<string, string> = { avc: 'H.264', prores: 'ProRes' };
 
 /** True unless an MP4's index shows that there is none. */
-async function mayHaveSound(file: ReadableBytes): Promise<boolean> {
+export async function mayHaveSound(file: ReadableBytes): Promise<boolean> {
   const index = await readIndex(file, await outerBoxes(file));
   if (!index) return true;
   const handlers = boxesAt(index, 'trak/mdia/hdlr');

@@ -88,13 +88,14 @@ export const videoEngine: VideoEngine = {
     signal,
   ) =>
     writing(uri, async (target) => {
-      const { remux } = await loadContainer();
+      const { mayHaveSound, remux } = await loadContainer();
       const input = existingFileAt(sourceUri);
       const extension = extensionOf(uri);
       await remux(input, target, { extension, capturedAt, silent: !audio, signal }).catch(
-        (error) => {
+        async (error) => {
           // A phone takes old formats, such as 3GP, that mediabunny cannot copy.
-          const isFineAsItIs = audio && !hasLocation && extensionFor(mimeType) === extension;
+          const leaksSound = !audio && (await withBytes(input, mayHaveSound));
+          const isFineAsItIs = !leaksSound && !hasLocation && extensionFor(mimeType) === extension;
           if (!isFineAsItIs || !isFailure(error, 'Unsupported')) throw error;
           return input.copy(target, { overwrite: true });
         },
