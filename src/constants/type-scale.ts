@@ -1,4 +1,4 @@
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

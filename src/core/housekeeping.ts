@@ -9,7 +9,7 @@ import type { StateStore } from './state';
 import { idOf, thumbnailUriFor } from './stored-uri';
 
 /** Copies of originals are kept for Compare and Try other settings, newest first, up to this. */
-export const SOURCE_COPIES_CAP_BYTES = 500 * MB;
+const SOURCE_COPIES_CAP_BYTES = 500 * MB;
 
 export const sourceFileIds = ({ sourceUri }: Pick<SourceFile, 'sourceUri'>): string[] =>
   [sourceUri, thumbnailUriFor(sourceUri)].map(idOf);
