@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -19,6 +19,16 @@ function placeFor(name: string, recipe: object) {
   const folder = path.join(CACHE, hash.digest('hex').slice(0, 12));
   mkdirSync(folder, { recursive: true });
   return { file: path.join(folder, name), draft: path.join(folder, `${process.pid}-${name}`) };
+}
+
+/** Never replaces another worker's copy: a browser cannot read a file that changed after its pick. */
+function publish(draft: string, file: string) {
+  try {
+    linkSync(draft, file);
+  } catch (error) {
+    if (!existsSync(file)) throw error;
+  }
+  rmSync(draft);
 }
 
 export type VideoRecipe = {
@@ -61,7 +71,7 @@ export function makeVideo(recipe: VideoRecipe): string {
     ...(located ? ['-metadata', 'location=+48.8584+002.2945/'] : []), draft,
   );
   rmSync(piece);
-  renameSync(draft, file);
+  publish(draft, file);
   return file;
 }
 
@@ -126,6 +136,6 @@ export async function makePhoto(recipe: PhotoRecipe = {}): Promise<string> {
   let jpeg = await encode(bytes ? 96 : 92);
   for (let quality = 92; bytes && jpeg.length > bytes; quality -= 6) jpeg = await encode(quality);
   writeFileSync(draft, Buffer.concat([jpeg], bytes));
-  renameSync(draft, file);
+  publish(draft, file);
   return file;
 }
