@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 import {
   BYTES_BY_EDGE_EXPONENT,
   BYTES_BY_FINENESS_EXPONENT,
@@ -39,8 +41,6 @@ type Dial = {
   scale(value: number): number;
   exponent: number;
 };
-
-const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 
 /**
  * The value to try next, or null when none is left between the highest that fitted and the lowest

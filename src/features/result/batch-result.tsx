@@ -1,7 +1,5 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { TopBar } from '@/components/top-bar';
 import { space } from '@/constants/space';
@@ -46,16 +44,12 @@ export function BatchResult({ record, actions }: { record: JobRecord; actions: R
       <Badge large kind={overallBadge(record)} />
     );
   const rows = useRows(entries);
-  const retry =
-    job.status === 'failed' ? (
-      <Button label="Retry" look="primary" icon={RotateCw} onPress={actions.retry} />
-    ) : undefined;
 
   return (
     <Screen
       ruled
       header={<TopBar leave="Close" onLeave={goHome} title={badge} />}
-      footer={<ResultFooter record={record} actions={actions} main={retry} />}>
+      footer={<ResultFooter record={record} actions={actions} />}>
       {job.status === 'done' && <Headline sizes={sizes.text} lines={lines} />}
       <View style={styles.items}>
         {rows.map((entry) => (

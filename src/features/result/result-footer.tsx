@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -18,12 +18,10 @@ import type { ResultActions } from './use-result-actions';
 type Props = {
   record: JobRecord;
   actions: ResultActions;
-  /** Takes the place of Save and Share. */
-  main?: ReactNode;
 };
 
 /** The actions for a whole job. */
-export function ResultFooter({ record, actions, main }: Props) {
+export function ResultFooter({ record, actions }: Props) {
   const historyProblem = useSnugState((state) => state.historyProblem);
   // Without their icons the two pills share a row on the narrowest phones.
   const roomy = useWindowDimensions().width >= 370;
@@ -53,7 +51,9 @@ export function ResultFooter({ record, actions, main }: Props) {
           onPress={() => actions.remove(outputs)}
         />
       </View>
-      {main ?? (
+      {record.job.status === 'failed' ? (
+        <Button label="Retry" look="primary" icon={RotateCw} onPress={actions.retry} />
+      ) : (
         <View style={styles.row}>
           {saveable.length > 0 && (
             <Button

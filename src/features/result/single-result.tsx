@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileX from 'lucide-react-native/icons/file-x';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -39,12 +37,9 @@ export function SingleResult({ record, entry, actions, Preview }: Props) {
   const header = <TopBar leave="Close" onLeave={goHome} title={badge} />;
 
   if (!isShareable(entry) || item.kind === 'unreadable') {
-    const retry = <Button label="Retry" look="primary" icon={RotateCw} onPress={actions.retry} />;
     return (
       <View testID="result-item" style={styles.fill}>
-        <Screen
-          header={header}
-          footer={<ResultFooter record={record} actions={actions} main={retry} />}>
+        <Screen header={header} footer={<ResultFooter record={record} actions={actions} />}>
           <EmptyState problem icon={CircleAlert} title={item.fileName} text={output?.error ?? ''} />
         </Screen>
       </View>

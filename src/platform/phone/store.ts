@@ -82,3 +82,18 @@ export function failureFor(error: unknown, otherwise?: string): Failure {
     ? new Failure('NoSpace', undefined, { cause: error })
     : new Failure('Unsupported', otherwise, { cause: error });
 }
+
+/** Leaves nothing at `uri` unless the task succeeds. `otherwise` words an unforeseen failure. */
+export async function writing<T>(
+  uri: StoredUri,
+  task: (target: File) => Promise<T> | T,
+  otherwise?: string,
+): Promise<T> {
+  try {
+    return await task(prepare(uri));
+  } catch (error) {
+    const failure = failureFor(error, otherwise);
+    deleteIfPresent(folderFor(idOf(uri)));
+    throw failure;
+  }
+}

@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 /** How far the bitrate may stray from the even spread, as a factor. */
 export const MOST_OVER_PLAN = 3;
 const MOST_UNDER_PLAN = 0.25;
@@ -20,9 +22,6 @@ type Aim = {
   /** In bits a second. Present when the encoder is to change to it. */
   bitrate?: number;
 };
-
-const clamp = (value: number, least: number, most: number) =>
-  Math.min(Math.max(value, least), most);
 
 /** Steers an encoder so that a track of `endS` seconds comes to its budget, which may shift. */
 export function rateAim(endS: number, fps: number, budgetBytes: () => number) {

@@ -5,19 +5,12 @@ import { Failure, isFailure } from '@/core/errors';
 import type { PhotoSource } from '@/core/model';
 import { sidesWithin, type Sides } from '@/core/photo-plan';
 import type { PhotoEngine } from '@/core/ports';
-import { idOf, type StoredUri } from '@/core/stored-uri';
+import type { StoredUri } from '@/core/stored-uri';
 
 import { needsOwnTurn } from '../../media/photo/orientation';
 import { readPhotoFacts, withMetadataOnly } from '../../media/photo/photo-file';
 import { createQueue } from '../../media/photo/queue';
-import {
-  deleteIfPresent,
-  existingFileAt,
-  failureFor,
-  folderFor,
-  prepare,
-  withBytes,
-} from '../store';
+import { deleteIfPresent, existingFileAt, failureFor, withBytes, writing } from '../store';
 import { decode, encode, resize, save } from './picture';
 
 /** Small enough to encode in a moment, large enough that one clear pixel still shows. */
@@ -56,15 +49,9 @@ function withPixels<T>(source: PhotoSource, task: () => Promise<T>, signal?: Abo
   return enqueue(() => task().catch((error) => Promise.reject(failureFor(error, reason))), signal);
 }
 
-function store(uri: StoredUri, bytes: Uint8Array) {
-  try {
-    prepare(uri).write(bytes);
-    return { uri, bytes: bytes.length };
-  } catch (error) {
-    const failure = failureFor(error, 'The result could not be written.');
-    deleteIfPresent(folderFor(idOf(uri)));
-    throw failure;
-  }
+async function store(uri: StoredUri, bytes: Uint8Array) {
+  await writing(uri, (target) => target.write(bytes), 'The result could not be written.');
+  return { uri, bytes: bytes.length };
 }
 
 const hasTransparency: PhotoEngine['hasTransparency'] = (source, signal) =>
@@ -107,7 +94,7 @@ export const photoEngine: PhotoEngine = {
         throw isFailure(error) ? new Failure('NoSpace', undefined, { cause: error }) : error;
       }
     };
-    return { ...store(outputUri, await withPixels(source, task, signal)), width, height };
+    return { ...(await store(outputUri, await withPixels(source, task, signal))), width, height };
   },
 
   releasePhoto(source) {
@@ -118,7 +105,7 @@ export const photoEngine: PhotoEngine = {
     const task = async () =>
       withMetadataOnly(await existingFileAt(source.sourceUri).bytes(), source);
     const bytes = await withPixels(source, task, signal);
-    return { ...store(outputUri, bytes), width: source.width, height: source.height };
+    return { ...(await store(outputUri, bytes)), width: source.width, height: source.height };
   },
 
   async openPhoto(source) {

@@ -1,21 +1,13 @@
-import type { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { GB } from '@/constants/units';
 import { Failure, isFailure, stopIfAborted } from '@/core/errors';
 import type { VideoEngine } from '@/core/ports';
-import { extensionOf, idOf, type StoredUri } from '@/core/stored-uri';
+import { extensionOf } from '@/core/stored-uri';
 import { bytesAt } from '@/core/video-plan';
 import { extensionFor } from '@/utils/mime-types';
 
-import {
-  deleteIfPresent,
-  existingFileAt,
-  failureFor,
-  folderFor,
-  prepare,
-  withBytes,
-} from '../store';
+import { existingFileAt, failureFor, withBytes, writing } from '../store';
 import { videoAbilities } from './abilities';
 import { finishOutput, hasShapeOf } from './finish-output';
 import { encodeNatively } from './native-encoder';
@@ -26,17 +18,6 @@ const loadContainer = () => import('./container');
 const IOS_READS = ['video/mp4', 'video/quicktime'];
 /** The library's Android muxer writes 32-bit offsets, which end at 4.29 GB. */
 const ANDROID_MAX_BYTES = 4 * GB;
-
-/** Leaves nothing at `uri` unless the task succeeds. */
-async function writing<T>(uri: StoredUri, task: (target: File) => Promise<T>): Promise<T> {
-  try {
-    return await task(prepare(uri));
-  } catch (error) {
-    const failure = failureFor(error);
-    deleteIfPresent(folderFor(idOf(uri)));
-    throw failure;
-  }
-}
 
 function refuseIfTooLarge(bytes: number): void {
   if (Platform.OS !== 'android' || bytes <= ANDROID_MAX_BYTES) return;
