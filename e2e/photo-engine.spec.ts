@@ -134,7 +134,7 @@ test('a cancelled batch leaves no output, and the next job runs', async ({ snug 
   await snug.button('Cancel').click();
   await snug.button('Compress').waitFor();
   const outputIds = async () =>
-    (await snug.storedFiles()).map(({ id }) => id).filter((id) => !id.endsWith('-thumb'));
+    (await snug.storedFiles()).map(({ id }) => id).filter((id) => !id.includes('-thumb'));
   await expect.poll(outputIds).toEqual([]);
 
   expect(await snug.compress()).toBeNull();

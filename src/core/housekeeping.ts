@@ -10,6 +10,8 @@ import { idOf, thumbnailUriFor } from './stored-uri';
 
 /** Copies of originals are kept for Compare and Try other settings, newest first, up to this. */
 const SOURCE_COPIES_CAP_BYTES = 500 * MB;
+/** A copy is a convenience, and must leave room for the history and the next job. */
+const COPIES_SHARE_OF_FREE = 0.5;
 
 export const sourceFileIds = ({ sourceUri }: Pick<SourceFile, 'sourceUri'>): string[] =>
   [sourceUri, thumbnailUriFor(sourceUri)].map(idOf);
@@ -62,11 +64,12 @@ export function createHousekeeping(services: Services, state: StateStore, keeper
     return remove([...counted].filter((id) => stored.has(id) && !kept.has(id)));
   }
 
-  /** Makes an ended job's originals outlast this run of the app, within the cap. */
+  /** Makes originals outlast this run of the app, within the cap and the room to spare. */
   async function keepSources(sources: SourceFile[]): Promise<void> {
     await evictSources(await files.ids());
     const bytes = sources.reduce((sum, source) => sum + source.sourceBytes, 0);
-    if (bytes > SOURCE_COPIES_CAP_BYTES) return;
+    const spareBytes = (await files.freeBytes()) * COPIES_SHARE_OF_FREE;
+    if (bytes > Math.min(SOURCE_COPIES_CAP_BYTES, spareBytes)) return;
     for (const source of sources) await files.retain(source.sourceUri);
   }
 

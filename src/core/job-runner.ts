@@ -100,8 +100,10 @@ export function createJobRunner(
     if (status === 'cancelled') await housekeeping.release([...kept]);
     controller = null;
     state.setState(({ run }) => ({ run: run && { ...run, status } }));
+    // A failed job has nothing to compare, and may have failed for want of room.
+    const comparable = status === 'done' ? items : [];
     // Without the copies only Compare is lost, and it says so.
-    if (status !== 'cancelled') await housekeeping.keepSources(items).catch(() => {});
+    if (status !== 'cancelled') await housekeeping.keepSources(comparable).catch(() => {});
     return ended;
   }
 

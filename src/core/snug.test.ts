@@ -1,5 +1,6 @@
 import { createFakeDevice } from '@/testing/fake-services';
 
+import { Failure } from './errors';
 import { parseHistory } from './history';
 import { neutralChoices } from './model';
 import { launchSnug } from './snug';
@@ -90,6 +91,17 @@ describe('a job', () => {
     const record = await finish(await launch());
     expect(record.entries[0].output.error).toContain('Not enough storage');
     expect(fileIds()).toEqual(ownedIds(record));
+  });
+
+  test('keeps a copy of its original only when it is done and there is room to spare', async () => {
+    const snug = await launch();
+    device.freeBytes = 2 * clip.bytes - 1;
+    await finish(snug);
+    device.freeBytes += 1;
+    const { entries } = await finish(snug);
+    device.encoder.onStep = () => Promise.reject(new Failure('NoSpace'));
+    expect((await finish(snug)).job.status).toBe('failed');
+    expect(device.retained).toEqual([idOf(entries[0].item.sourceUri)]);
   });
 
   test('starts once however often it is asked', async () => {

@@ -15,6 +15,8 @@ export function createFakeDevice() {
     setAside: [] as string[],
     keyValues: new Map<string, string>(),
     freeBytes: 1e12,
+    /** Ids of the picked files that were made to outlast this run. */
+    retained: [] as string[],
     isAlone: true,
     historyFails: null as 'read' | 'write' | null,
     toPick: [] as { name: string; bytes: number; durationMs?: number; width?: number }[],
@@ -42,7 +44,7 @@ export function createFakeDevice() {
       ids: async () => [...device.files.keys()],
       usedBytes: async () => [...device.files.values()].reduce((sum, bytes) => sum + bytes, 0),
       freeBytes: async () => device.freeBytes,
-      retain: async () => {},
+      retain: async (uri) => void device.retained.push(idOf(uri)),
       clearScratch: async () => {},
     },
     historyFile: {
