@@ -23,6 +23,8 @@ export const videoFacts = v.object({
   pictureMs: v.optional(v.number()),
   /** Of the video track alone. */
   sourceBitrateKbps: v.number(),
+  /** The share of that bitrate that is filler, there only to hold it constant. */
+  paddingShare: v.optional(v.number()),
   /** Frames divided by duration. */
   fps: v.number(),
   /** Frames come at clearly uneven intervals, as in a screen recording. */

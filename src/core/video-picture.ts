@@ -22,6 +22,8 @@ const STEADY_BITS_PER_PIXEL = { atRatioOne: 0.2, least: 0.021 };
 const SOURCE_BITS_SHARE = 1.2;
 /** Under these bits per pixel a source is taken for a screen recording. */
 const SCREEN_BITS_PER_PIXEL = { evenFrames: 0.008, unevenFrames: 0.08 };
+/** A camera's noise uses up any bitrate, so only a drawn picture leaves this much to filler. */
+const SCREEN_PADDING_SHARE = 0.4;
 /** Text is lost to scaling long before it is lost to a low bitrate. */
 const SCREEN_BITS_SHARE = 0.1;
 
@@ -62,10 +64,11 @@ function ladder(source: VideoSource, from: Picture, notches: number[], abilities
 }
 
 const ownBitsPerPixel = (source: VideoFacts) =>
-  (source.sourceBitrateKbps * 1000) / pixelsPerSecond(source);
+  (source.sourceBitrateKbps * 1000 * (1 - (source.paddingShare ?? 0))) / pixelsPerSecond(source);
 
 export const isScreenRecording = (source: VideoFacts): boolean =>
   source.mostlyStill ||
+  (source.paddingShare ?? 0) > SCREEN_PADDING_SHARE ||
   ownBitsPerPixel(source) <
     SCREEN_BITS_PER_PIXEL[source.unevenFrames ? 'unevenFrames' : 'evenFrames'];
 

@@ -1,8 +1,9 @@
-import { EncodedPacketSink, type InputTrack } from 'mediabunny';
+import { EncodedPacketSink, type EncodedPacket, type InputTrack } from 'mediabunny';
 
 import { MB } from '@/constants/units';
 
 import type { OpenVideo, Playing } from './open-video';
+import { paddingShare } from './padding';
 
 type Survey = {
   kbps: number;
@@ -13,6 +14,8 @@ type Survey = {
   commonBytes: number;
   /** A key packet's size over another's, on average. Absent without both kinds. */
   keyRatio?: number;
+  /** The share of those others' bytes that is filler. */
+  paddingShare: number;
 };
 
 const WINDOWS = 8;
@@ -56,6 +59,7 @@ export async function surveyPackets(
 
   const gaps: number[] = [];
   const sizes = { key: [] as number[], delta: [] as number[] };
+  const deltas: EncodedPacket[] = [];
   const leadingKeySizes: number[] = [];
   for (const { start, end } of windows) {
     const times: number[] = [];
@@ -71,6 +75,7 @@ export async function surveyPackets(
       } else if (packet.timestamp >= (first?.timestamp ?? start)) {
         times.push(packet.timestamp);
         sizes[packet.type].push(packet.byteLength);
+        if (packet.type === 'delta') deltas.push(packet);
       }
     }
     times.sort((a, b) => a - b);
@@ -87,5 +92,6 @@ export async function surveyPackets(
     stalledShare: sum(gaps.filter((gap) => gap > usual * STALL_GAPS)) / seconds,
     commonBytes: quantile(allSizes, 0.75),
     keyRatio: Number.isFinite(keyRatio) ? keyRatio : undefined,
+    paddingShare: await paddingShare(sink, deltas),
   };
 }

@@ -67,6 +67,7 @@ export async function describeVideo(video: OpenVideo): Promise<VideoFacts> {
     durationMs: Math.max(1, Math.round(video.durationS * 1000)),
     pictureMs: Math.round(endOf(picture.spans) * 1000),
     sourceBitrateKbps: remaining > 0 ? remaining : frames.kbps,
+    paddingShare: frames.paddingShare,
     fps: frames.packetsPerS,
     unevenFrames: frames.stalledShare > UNEVEN_STALLED_SHARE,
     mostlyStill: frames.commonBytes * 8 < width * height * STILL_BITS_PER_PIXEL,
