@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { appendFileSync, copyFileSync, readFileSync, rmSync } from 'node:fs';
 
 import { Driver } from './support/driver';
 import { ffmpeg } from './support/ffmpeg';
@@ -50,6 +50,21 @@ test('a file that is no whole video gets its reason and leaves nothing', async (
     await expect(snug.shown('problem')).toHaveText(reason);
   }
   expect(await snug.storedFiles()).toEqual([]);
+});
+
+test('a file that is changed or deleted after it was picked is named as such', async ({ snug }) => {
+  const cases = [
+    ['video', shortClip(), (file) => appendFileSync(file, 'more')],
+    ['photo', await smallPhoto(), rmSync],
+  ];
+  for (const [kind, original, alter] of cases) {
+    const file = snug.newPath('picked');
+    copyFileSync(original, file);
+    await snug.goHome();
+    expect(await snug.pick(kind, file)).toBeNull();
+    alter(file);
+    expect(await snug.compress()).toContain('has changed or is no longer here');
+  }
 });
 
 test('a name stays text', async ({ snug }) => {

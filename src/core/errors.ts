@@ -24,7 +24,7 @@ export function isFailure(error: unknown, code?: FailureCode): error is Failure 
 }
 
 export const fileIsGone = (): Failure =>
-  new Failure('Unsupported', 'This file is no longer here. Choose it again.');
+  new Failure('Unsupported', 'This file has changed or is no longer here. Choose it again.');
 
 /** What to tell the user. A library's own message is never shown. */
 export function reasonFor(error: unknown, otherwise = 'Something went wrong. Try again.'): string {

@@ -69,10 +69,11 @@ export function serialiseHistory(history: History): string {
 export const findRecord = (history: History, jobId: string): JobRecord | undefined =>
   history.find((record) => record.job.id === jobId);
 
+export const recordWithItem = (history: History, itemId: string): JobRecord | undefined =>
+  history.find(({ job: { itemIds } }) => itemIds.includes(itemId));
+
 export const findEntry = (history: History, itemId: string): Entry | undefined =>
-  history
-    .find(({ job: { itemIds } }) => itemIds.includes(itemId))
-    ?.entries.find(({ item }) => item.id === itemId);
+  recordWithItem(history, itemId)?.entries.find(({ item }) => item.id === itemId);
 
 export const hasResult = ({ job: { status } }: JobRecord): boolean =>
   status === 'done' || status === 'failed';

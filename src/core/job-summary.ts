@@ -1,4 +1,10 @@
-import { countOf, formatBytes, formatBytesAgainst, percentSaved } from '@/utils/format';
+import {
+  countOf,
+  formatBytes,
+  formatBytesAgainst,
+  formatSides,
+  percentSaved,
+} from '@/utils/format';
 
 import type { Entry, JobRecord } from './history';
 import type { Output } from './model';
@@ -43,6 +49,23 @@ export function sizesOf(entries: Entry[], targetBytes: number | null) {
     percentSaved: gained ? percentSaved(before, after) : 0,
   };
 }
+
+/** "87% saved · 1920×1080 → 1280×720". */
+export function changeOf(entry: Entry): string {
+  const { item, output } = entry;
+  if (item.kind === 'unreadable' || !output) return '';
+  const { percentSaved } = sizesOf([entry], null);
+  const [before, after] = [formatSides(item), formatSides(output)];
+  if (output.outcome === 'no-gain') {
+    return `${after} · ${formatBytes(output.outputBytes)} as sent, without location`;
+  }
+  if (percentSaved === 0 && before === after) return before;
+  return `${percentSaved}% saved · ${before}\u00a0→\u00a0${after}`;
+}
+
+/** The target that each of the job's files is held to, if there is one. */
+export const itemTargetOf = ({ settings, entries }: JobRecord): number | null =>
+  entries.length === 1 || settings.targetScope === 'each' ? settings.targetBytes : null;
 
 /** The target that the job's total is held to, if it has one. */
 export const totalTargetOf = ({ settings, entries }: JobRecord): number | null =>

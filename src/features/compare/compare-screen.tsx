@@ -4,16 +4,20 @@ import { Label } from '@/components/label';
 import { Screen } from '@/components/screen';
 import { TopBar } from '@/components/top-bar';
 import { space } from '@/constants/space';
-import { formatBytes, formatSides, percentSaved } from '@/utils/format';
+import { changeOf, sizesOf } from '@/core/job-summary';
+import type { MediaItem, Output } from '@/core/model';
 
 import { ComparePreview } from './compare-preview';
 import type { ComparisonProps } from './comparison';
 
-type Props = Omit<ComparisonProps, 'onExpand'> & { onClose: () => void };
+type Props = {
+  item: MediaItem & ComparisonProps['item'];
+  output: Output;
+  targetBytes: number | null;
+  onClose: () => void;
+};
 
-export function CompareScreen({ item, output, onClose }: Props) {
-  const sizes = `${formatBytes(item.sourceBytes)} → ${formatBytes(output.outputBytes)}`;
-  const saved = `${percentSaved(item.sourceBytes, output.outputBytes)}% saved`;
+export function CompareScreen({ item, output, targetBytes, onClose }: Props) {
   return (
     <Screen fixed wide header={<TopBar title={item.fileName} leave="Close" onLeave={onClose} />}>
       {/* It scrolls only when large text leaves the pictures too little room. */}
@@ -21,10 +25,10 @@ export function CompareScreen({ item, output, onClose }: Props) {
         <ComparePreview item={item} output={output} />
         <View style={styles.figures}>
           <Label variant="detailStrong" centred>
-            {sizes}
+            {sizesOf([{ item, output }], targetBytes).text}
           </Label>
           <Label variant="caption" tone="quiet" centred>
-            {saved} · {formatSides(item)} → {formatSides(output)}
+            {changeOf({ item, output })}
           </Label>
         </View>
       </ScrollView>

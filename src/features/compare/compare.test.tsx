@@ -15,7 +15,7 @@ const photo = { ...source, kind: 'photo', width: 4000, height: 3000 };
 let outputCount = 0;
 
 /** The preview on one route and the full screen over it, as in the app. */
-async function show(item, { gone = [] } = {}) {
+async function show(item, { gone = [], outcome = 'smaller' } = {}) {
   const openUrls = new Set();
   async function open(uri) {
     if (gone.includes(uri)) return null;
@@ -29,6 +29,7 @@ async function show(item, { gone = [] } = {}) {
   };
   const output = {
     id: String(++outputCount),
+    outcome,
     outputUri: 'b/small',
     outputBytes: 15e6,
     width: 1280,
@@ -43,7 +44,9 @@ async function show(item, { gone = [] } = {}) {
     index: () => (
       <ComparePreview item={item} output={output} onExpand={() => router.push('/full')} />
     ),
-    full: () => <CompareScreen item={item} output={output} onClose={router.back} />,
+    full: () => (
+      <CompareScreen item={item} output={output} targetBytes={null} onClose={router.back} />
+    ),
   });
   await wait();
   return { openUrls };
@@ -64,6 +67,13 @@ async function playFor(ms) {
     await wait(50);
   }
 }
+
+test('a file that was already optimised shows no saving', async () => {
+  await show(video, { outcome: 'no-gain' });
+  await press('Compare');
+  expect(screen.getByText('60 MB')).toBeVisible();
+  expect(screen.queryByText(/saved/)).toBeNull();
+});
 
 describe('video', () => {
   test('one button plays both, and only the output is heard', async () => {

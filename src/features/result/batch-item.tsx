@@ -15,12 +15,11 @@ import { Tappable } from '@/components/tappable';
 import { Thumbnail } from '@/components/thumbnail';
 import { radius, space } from '@/constants/space';
 import type { Entry } from '@/core/history';
-import { badgeOf, sizesOf } from '@/core/job-summary';
+import { badgeOf, changeOf, sizesOf } from '@/core/job-summary';
 import { isSaveable, isShareable, type Deliverable } from '@/core/outputs';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Badge } from './badge';
-import { changeOf } from './result-words';
 import type { ResultActions } from './use-result-actions';
 
 type Props = { entry: Entry; targetBytes: number | null; actions: ResultActions };

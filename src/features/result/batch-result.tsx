@@ -4,7 +4,13 @@ import { Screen } from '@/components/screen';
 import { TopBar } from '@/components/top-bar';
 import { space } from '@/constants/space';
 import type { JobRecord } from '@/core/history';
-import { sizesOf, titleOf, totalTargetOf, type Badge as BadgeText } from '@/core/job-summary';
+import {
+  itemTargetOf,
+  sizesOf,
+  titleOf,
+  totalTargetOf,
+  type Badge as BadgeText,
+} from '@/core/job-summary';
 import { isSaveable, isShareable } from '@/core/outputs';
 import { goHome } from '@/hooks/navigation';
 import { useRows } from '@/hooks/use-rows';
@@ -29,7 +35,7 @@ function overallBadge({ settings, entries }: JobRecord): BadgeText {
 }
 
 export function BatchResult({ record, actions }: { record: JobRecord; actions: ResultActions }) {
-  const { job, entries, settings } = record;
+  const { job, entries } = record;
   const sizes = sizesOf(entries, totalTargetOf(record));
   const failed = entries.filter(({ output }) => output?.outcome === 'failed').length;
   const unchanged = entries.filter((entry) => isShareable(entry) && !isSaveable(entry)).length;
@@ -56,7 +62,7 @@ export function BatchResult({ record, actions }: { record: JobRecord; actions: R
           <BatchItem
             key={entry.item.id}
             entry={entry}
-            targetBytes={settings.targetScope === 'each' ? settings.targetBytes : null}
+            targetBytes={itemTargetOf(record)}
             actions={actions}
           />
         ))}

@@ -1,22 +1,7 @@
-import type { Entry } from '@/core/history';
-import { sizesOf } from '@/core/job-summary';
 import type { CompressionSettings } from '@/core/model';
 import type { Deliverable, SaveReport } from '@/core/outputs';
 import { lossesOf, type KeptReason } from '@/core/replace-originals';
-import { countOf, formatBytes, formatList, formatSides } from '@/utils/format';
-
-/** "87% saved · 1920×1080 → 1280×720". */
-export function changeOf(entry: Entry): string {
-  const { item, output } = entry;
-  if (item.kind === 'unreadable' || !output) return '';
-  const { percentSaved } = sizesOf([entry], null);
-  const [before, after] = [formatSides(item), formatSides(output)];
-  if (output.outcome === 'no-gain') {
-    return `${after} · ${formatBytes(output.outputBytes)} as sent, without location`;
-  }
-  if (percentSaved === 0 && before === after) return before;
-  return `${percentSaved}% saved · ${before}\u00a0→\u00a0${after}`;
-}
+import { countOf, formatList } from '@/utils/format';
 
 export function savedWords({ saved, outsideAlbum }: SaveReport, albumName: string | null): string {
   const what = saved.length > 1 ? `${countOf(saved.length, 'photo')} saved` : 'Saved';

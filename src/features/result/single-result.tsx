@@ -9,7 +9,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { TopBar } from '@/components/top-bar';
 import type { Entry, JobRecord } from '@/core/history';
-import { badgeOf, sizesOf } from '@/core/job-summary';
+import { badgeOf, changeOf, sizesOf } from '@/core/job-summary';
 import type { Output, PhotoSource, VideoSource } from '@/core/model';
 import { isShareable } from '@/core/outputs';
 import { goHome } from '@/hooks/navigation';
@@ -18,7 +18,6 @@ import { formatBytes } from '@/utils/format';
 import { Badge } from './badge';
 import { Headline } from './headline';
 import { ResultFooter } from './result-footer';
-import { changeOf } from './result-words';
 import type { ResultActions } from './use-result-actions';
 
 export type PreviewProps = { item: VideoSource | PhotoSource; output: Output; onExpand(): void };

@@ -20,10 +20,21 @@ async function readStored(id: string): Promise<File | null> {
   return handle && handle.getFile().catch(nullIfMissing);
 }
 
+/** A browser refuses to read a picked file that has since been changed, moved or deleted. */
+async function readPicked(id: string): Promise<File | null> {
+  const file = picked.get(id);
+  const start = await file
+    ?.slice(0, 1)
+    .arrayBuffer()
+    .catch(() => null);
+  return file && start ? file : null;
+}
+
 async function find(uri: StoredUri): Promise<File | null> {
+  const held = await readPicked(idOf(uri));
+  const stored = held ? null : await readStored(idOf(uri));
   // An empty stored file is one whose writing never finished.
-  const stored = picked.has(idOf(uri)) ? null : await readStored(idOf(uri));
-  const file = picked.get(idOf(uri)) ?? (stored?.size ? stored : null);
+  const file = held ?? (stored?.size ? stored : null);
   return file && new File([file], nameOf(uri), { type: mimeTypeFor(extensionOf(uri)) });
 }
 

@@ -1,3 +1,4 @@
+import { fileIsGone } from '@/core/errors';
 import type { StoredUri } from '@/core/stored-uri';
 import type { ReadableBytes, WritableBytes } from '@/platform/media/bytes';
 
@@ -13,6 +14,10 @@ type SyncHandle = {
 
 const READ_AHEAD_BYTES = 2 * 2 ** 20;
 
+function changedSincePicked(): never {
+  throw fileIsGone();
+}
+
 /** Each read of a file is a call to another process, so a run of reads is fetched in large pieces. */
 export function bytesOf(file: File): ReadableBytes {
   let held = { start: -Infinity, bytes: new Uint8Array() };
@@ -24,7 +29,10 @@ export function bytesOf(file: File): ReadableBytes {
       if (start < held.start || end > heldEnd) {
         const isRun = start > held.start && start <= heldEnd;
         const slice = file.slice(start, isRun ? Math.max(end, start + READ_AHEAD_BYTES) : end);
-        held = piece = { start, bytes: new Uint8Array(await slice.arrayBuffer()) };
+        held = piece = {
+          start,
+          bytes: new Uint8Array(await slice.arrayBuffer().catch(changedSincePicked)),
+        };
       }
       return piece.bytes.subarray(start - piece.start, end - piece.start);
     },
