@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { verifyVideo } from '../scripts/check-media/verify-video';
 import { scoreVideo } from '../bench/quality';
 import { ffmpeg, probe, run } from './support/ffmpeg';
-import { makeVideo } from './support/fixtures';
+import { makePhoto, makeVideo } from './support/fixtures';
 import { expect, test } from './support/test';
 
 const plain = () => makeVideo({ seconds: 2, kbps: 2000, width: 320, height: 180, located: true });
@@ -97,6 +97,46 @@ test('a starved 60 fps video is thinned evenly, scaled cleanly, and lands on its
   expect(probe(file)).toMatchObject({ height: 480, video: { avg_frame_rate: '30/1' } });
   expect(probe(file).bytes / 320_000).toBeCloseTo(0.95, 1);
   expect((await scoreVideo(source, file)).psnr).toBeGreaterThan(30);
+});
+
+test('at one size, a sharp picture keeps more of its resolution than a soft one', async ({
+  snug,
+}) => {
+  const scene = await makePhoto({ width: 1400, height: 800 });
+  const heights = [];
+  for (const filter of ['unsharp=5:5:3,crop=1280:720:n/8:0', 'gblur=6,crop=1280:720:n*9:n*5']) {
+    const source = snug.newPath('pan.mp4');
+    ffmpeg(
+      '-loop',
+      1,
+      '-i',
+      scene,
+      '-t',
+      2,
+      '-vf',
+      filter,
+      '-pix_fmt',
+      'yuv420p',
+      ...H264.split(' '),
+      source,
+    );
+    await snug.goHome();
+    await snug.pick('video', source);
+    await snug.setTarget(200, 'KB');
+    expect(await snug.compress()).toBeNull();
+    heights.push(probe(await snug.save()).height);
+  }
+  expect(heights).toEqual([720, 360]);
+});
+
+test('a screen recording padded to a constant bitrate keeps its size', async ({ snug }) => {
+  const source = snug.newPath('screen.mkv');
+  const padded = '-maxrate 2M -bufsize 1M -x264-params nal-hrd=cbr -pix_fmt yuv420p';
+  const screen = 'color=white:1280x720:30,drawgrid=w=9:h=14';
+  ffmpeg('-f', 'lavfi', '-i', screen, '-t', 4, ...`${H264} ${padded}`.split(' '), source);
+  await snug.pick('video', source);
+  await snug.setTarget(90, 'KB');
+  await expect(snug.shown('estimate')).toContainText('720p');
 });
 
 test('a broken file is refused by its cause, and leaves nothing behind', async ({ snug }) => {

@@ -20,7 +20,7 @@ export function createDrafts(services: Services, state: StateStore, housekeeping
   const { compressor, files, picker } = services;
 
   async function readVideo(file: PickedFile): Promise<Source> {
-    const facts = await compressor.probeVideo(file);
+    const facts = await compressor.probeVideo(file, { withContent: true });
     const { maxVideoDurationMin } = state.getState().limits;
     // To the second, as the length is shown: a one-hour recording runs a frame or two over.
     if (Math.round(facts.durationMs / 1000) > maxVideoDurationMin * 60) {

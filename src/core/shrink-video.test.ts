@@ -60,6 +60,20 @@ describe('a target', () => {
     expect([targetMet, kept]).toEqual([true, [file.uri]]);
   });
 
+  test.each([
+    [360, 480],
+    [600, 360],
+  ])(
+    'missed by an engine that steers, at a floor of %d kbps, takes one retry, at %dp',
+    async (kbpsAt240p, notch) => {
+      const steers = { steersBitrate: true };
+      const made = await shrink({}, toTarget(14 * MB), floored(kbpsAt240p), {}, steers);
+      expect(made.tried.map(({ height }) => height)).toEqual([720, notch]);
+      expect(made.tried[1].videoKbps).toBe(made.tried[0].videoKbps * 0.85);
+      expect(made.targetMet).toBe(true);
+    },
+  );
+
   test('out of reach is not retried when nothing could change', async () => {
     const result = await shrink({ durationMs: 600_000 }, toTarget(1 * MB));
     expect(result).toMatchObject({ outcome: 'smaller', attempts: 1, targetMet: false });
@@ -67,10 +81,10 @@ describe('a target', () => {
 
   test('is met within two retries wherever the encoder can reach it', async () => {
     const encoder = fc.oneof(
-      fc.constantFrom(1.06, 1.3, 1.5, 2).map(overshooting),
+      fc.constantFrom(1.06, 1.3, 1.5, 2).map((factor) => [overshooting(factor), {}]),
       fc
-        .tuple(fc.integer({ min: 20, max: 900 }), fc.constantFrom(0.6, 0.78, 1))
-        .map((f) => floored(...f)),
+        .tuple(fc.integer({ min: 20, max: 900 }), fc.constantFrom(0.6, 0.78, 1), fc.boolean())
+        .map(([kbps, exponent, steersBitrate]) => [floored(kbps, exponent), { steersBitrate }]),
     );
     const facts = fc.record({
       durationMs: fc.integer({ min: 5000, max: 600_000 }),
@@ -80,9 +94,15 @@ describe('a target', () => {
     });
     const kbps = fc.integer({ min: 100, max: 6000 });
     await fc.assert(
-      fc.asyncProperty(facts, kbps, encoder, async (source, targetKbps, kbpsFor) => {
+      fc.asyncProperty(facts, kbps, encoder, async (source, targetKbps, [kbpsFor, abilities]) => {
         const targetBytes = bytesAt(targetKbps, source.durationMs);
-        const { attempts, targetMet, file } = await shrink(source, toTarget(targetBytes), kbpsFor);
+        const { attempts, targetMet, file } = await shrink(
+          source,
+          toTarget(targetBytes),
+          kbpsFor,
+          {},
+          abilities,
+        );
         const least = kbpsFor({ videoKbps: 150, width: 426, height: 240 }) + 96;
         expect(attempts).toBeLessThanOrEqual(3);
         expect(targetMet).toBe(file.bytes <= targetBytes);

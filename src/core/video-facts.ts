@@ -10,6 +10,14 @@ const audioFacts = v.object({
   undecodable: v.optional(v.boolean()),
 });
 
+/** What decoded frames show, on brightness from 0 to 255. */
+const videoContent = v.object({
+  /** How far pixels stand out from those 1, 2, 4 and 8 away, squared: high for a sharp picture. */
+  detail: v.array(v.number()),
+  /** The mean change of a pixel from one frame to the next. */
+  motion: v.number(),
+});
+
 /** What a probe learns about a video. Stored in the history. */
 export const videoFacts = v.object({
   kind: v.literal('video'),
@@ -33,6 +41,8 @@ export const videoFacts = v.object({
   mostlyStill: v.optional(v.boolean()),
   /** How many times larger a key frame is than another: high for a steady, detailed scene. */
   keyFrameRatio: v.optional(v.number()),
+  /** Absent where the engine cannot look at frames, and where they were blank. */
+  content: v.optional(videoContent),
   audio: v.nullable(audioFacts),
   hdr: v.boolean(),
   hasLocation: v.boolean(),
@@ -41,4 +51,5 @@ export const videoFacts = v.object({
 });
 
 export type AudioFacts = v.InferOutput<typeof audioFacts>;
+export type VideoContent = v.InferOutput<typeof videoContent>;
 export type VideoFacts = v.InferOutput<typeof videoFacts>;

@@ -1,5 +1,6 @@
 import type { VideoSource } from './model';
 import type { VideoAbilities } from './ports';
+import { breakEvenBitsPerPixel } from './video-content';
 import type { VideoFacts } from './video-facts';
 
 export type Picture = { width: number; height: number; fps: number };
@@ -8,7 +9,7 @@ export type Picture = { width: number; height: number; fps: number };
 export const LEAST_CHOSEN_NOTCH = 360;
 const FIRST_ENCODE_NOTCHES = [1080, 720, 480, LEAST_CHOSEN_NOTCH];
 const LAST_RESORT_NOTCH = 240;
-/** Smoothness is given up before the picture goes under this. */
+/** Smoothness is given up before the picture goes under this, and before any text is scaled. */
 const SMOOTH_NOTCH = 720;
 /** Just under 50, since a measured "50 fps" is rarely exact. */
 const HIGH_FPS = 49;
@@ -50,16 +51,17 @@ export function largestPicture(
 /** `from`, then each cheaper picture in the order in which they are worth trying. */
 function ladder(source: VideoSource, from: Picture, notches: number[], abilities: VideoAbilities) {
   const lower = notches.filter((notch) => notch < shortSide(from));
+  const smoothNotch = isScreenRecording(source) ? Infinity : SMOOTH_NOTCH;
   const smooth = [
     from,
-    ...lower.filter((notch) => notch >= SMOOTH_NOTCH).map((n) => scaled(source, n, from.fps)),
+    ...lower.filter((notch) => notch >= smoothNotch).map((n) => scaled(source, n, from.fps)),
   ];
   let fps = from.fps;
   while (abilities.lowersFrameRate && fps >= HIGH_FPS) fps /= 2;
   return [
     ...smooth,
     ...(fps < from.fps ? [{ ...from, ...smooth.at(-1), fps }] : []),
-    ...lower.filter((notch) => notch < SMOOTH_NOTCH).map((notch) => scaled(source, notch, fps)),
+    ...lower.filter((notch) => notch < smoothNotch).map((notch) => scaled(source, notch, fps)),
   ];
 }
 
@@ -72,11 +74,28 @@ export const isScreenRecording = (source: VideoFacts): boolean =>
   ownBitsPerPixel(source) <
     SCREEN_BITS_PER_PIXEL[source.unevenFrames ? 'unevenFrames' : 'evenFrames'];
 
-function neededBitsPerPixel(source: VideoSource, abilities: VideoAbilities): number {
+/** By what decoded frames showed where there are any, and otherwise by the index alone. */
+function cameraBitsPerPixel(source: VideoSource, picture: Picture, abilities: VideoAbilities) {
+  const { content, keyFrameRatio } = source;
+  if (!content) {
+    const { atRatioOne, least } = STEADY_BITS_PER_PIXEL;
+    return Math.min(abilities.minBitsPerPixel, Math.max(least, atRatioOne / (keyFrameRatio || 1)));
+  }
+  const next = FIRST_ENCODE_NOTCHES.find((notch) => notch < shortSide(picture));
+  return breakEvenBitsPerPixel(content, keyFrameRatio, {
+    shortSide: shortSide(picture),
+    nextShrink: shortSide(source) / (next ?? LAST_RESORT_NOTCH),
+    frameStride: source.fps / picture.fps,
+  });
+}
+
+function neededKbps(source: VideoSource, picture: Picture, abilities: VideoAbilities): number {
   const share = isScreenRecording(source) ? SCREEN_BITS_SHARE : SOURCE_BITS_SHARE;
-  const { atRatioOne, least } = STEADY_BITS_PER_PIXEL;
-  const byMotion = Math.max(least, atRatioOne / (source.keyFrameRatio || 1));
-  return Math.min(abilities.minBitsPerPixel, byMotion, ownBitsPerPixel(source) * share);
+  const bitsPerPixel = Math.min(
+    cameraBitsPerPixel(source, picture, abilities),
+    ownBitsPerPixel(source) * share,
+  );
+  return (bitsPerPixel * pixelsPerSecond(picture)) / 1000;
 }
 
 /** The largest picture within the cap that this bitrate can fill well. */
@@ -88,8 +107,8 @@ export function choosePicture(
 ): Picture {
   const largest = largestPicture(source, cap, abilities);
   const pictures = ladder(source, largest, FIRST_ENCODE_NOTCHES, abilities);
-  const affordable = (videoKbps * 1000) / neededBitsPerPixel(source, abilities);
-  return pictures.find((p) => pixelsPerSecond(p) <= affordable) ?? pictures.at(-1) ?? largest;
+  const isFilled = (picture: Picture) => neededKbps(source, picture, abilities) <= videoKbps;
+  return pictures.find(isFilled) ?? pictures.at(-1) ?? largest;
 }
 
 /** What a retry may step down to, largest first. */

@@ -94,6 +94,23 @@ describe('the picture', () => {
     expect(picture({ keyFrameRatio: 3 }, 7)).toBe('854x480@30');
   });
 
+  test('of sharp footage stays larger than that of soft, and of calm than of busy', () => {
+    const [sharp, soft] = [
+      [300, 1000, 1500, 2000],
+      [4, 15, 75, 300],
+    ];
+    const pictureOf = (detail, motion) => picture({ content: { detail, motion } }, 14);
+    expect(pictureOf(sharp, 3)).toBe('1920x1080@30');
+    expect(pictureOf(sharp, 15)).toBe('1280x720@30');
+    expect(pictureOf(soft, 15)).toBe('854x480@30');
+  });
+
+  test('of a screen recording gives up smoothness first, and filler does not hide it', () => {
+    const padded = { fps: 60, sourceBitrateKbps: 20_000, paddingShare: 0.8 };
+    expect(picture(padded, 3)).toBe('1920x1080@30');
+    expect(picture({ ...padded, paddingShare: 0.1 }, 3)).toBe('640x360@30');
+  });
+
   test('of a screen recording keeps its size, so that text stays readable', () => {
     expect(picture({ sourceBitrateKbps: 3000, unevenFrames: true }, 4)).toBe('1920x1080@30');
     expect(picture({ sourceBitrateKbps: 3000, mostlyStill: true }, 4)).toBe('1920x1080@30');

@@ -25,7 +25,11 @@ const OBEYED = 1.05;
 /** A level promises no size, so only a result this far over its estimate is worth another encode. */
 const LEVEL_MISS = 1.2;
 /** A shorter video is mostly its first frame, whose size no bitrate controls. */
-const LEVEL_RETRY_FROM_MS = 3000;
+const STEADY_FROM_MS = 3000;
+
+/** Its bits are spread over its length, so a miss says something about the encoder. */
+const isSteadyFootage = (source: VideoSource) =>
+  source.durationMs >= STEADY_FROM_MS && !isScreenRecording(source);
 
 /** The latest encode. `count` includes it. */
 type Tried = { attempt: VideoAttempt; bytes: number; count: number };
@@ -46,11 +50,15 @@ function cheaperAttempt(
   const madeKbps = Math.max(1, kbpsOf(bytes, source.durationMs) - attempt.audioKbps);
   const allowedKbps = Math.max(0, budgetKbps(targetBytes, source.durationMs) - attempt.audioKbps);
   const neededCut = allowedKbps / madeKbps;
-  const cut = Math.min(RETRY_FACTOR, isLast ? neededCut : Math.max(neededCut, DEEPEST_EARLY_CUT));
+  // An engine that steers has already asked for less, so only its floor can have been in the way.
+  const hitFloor = abilities.steersBitrate && isSteadyFootage(source);
+  const earlyCut = hitFloor ? RETRY_FACTOR : Math.max(neededCut, DEEPEST_EARLY_CUT);
+  const cut = Math.min(RETRY_FACTOR, isLast ? neededCut : earlyCut);
   const videoKbps = Math.max(minVideoKbps, attempt.videoKbps * cut);
 
   // By the last retry, a lower bitrate alone has already failed once.
-  const bitrateIsEnough = !isLast && neededCut >= RETRY_FACTOR && videoKbps > minVideoKbps;
+  const bitrateIsEnough =
+    !isLast && !hitFloor && neededCut >= RETRY_FACTOR && videoKbps > minVideoKbps;
   if (bitrateIsEnough) return { ...attempt, videoKbps };
 
   const exponent = FLOOR_EXPONENT[isLast ? 'last' : 'early'];
@@ -77,10 +85,7 @@ export function planRetry(
   }
 
   const isWorthIt =
-    tried.count === 1 &&
-    tried.bytes > estimatedBytes * LEVEL_MISS &&
-    source.durationMs >= LEVEL_RETRY_FROM_MS &&
-    !isScreenRecording(source);
+    tried.count === 1 && tried.bytes > estimatedBytes * LEVEL_MISS && isSteadyFootage(source);
   const retry = isWorthIt ? aimingAt(estimatedBytes) : null;
   const leastNotch = Math.min(LEAST_CHOSEN_NOTCH, shortSide(tried.attempt));
   return retry && shortSide(retry) >= leastNotch ? retry : null;

@@ -61,5 +61,13 @@ export const anyVideoSource = fc
     unevenFrames: fc.boolean(),
     keyFrameRatio: fc.option(fc.integer({ min: 0, max: 500 }), { nil: undefined }),
     mostlyStill: fc.boolean(),
+    paddingShare: fc.constantFrom(undefined, 0, 0.5, 0.999),
+    content: fc.option(
+      fc.record({
+        detail: fc.array(fc.nat(20_000), { minLength: 4, maxLength: 4 }),
+        motion: fc.nat(255),
+      }),
+      { nil: undefined },
+    ),
   })
   .map(videoSource);

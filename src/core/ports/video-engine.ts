@@ -11,6 +11,8 @@ export type VideoAbilities = {
   /** The frame rate it writes for a source, unless asked to lower it. */
   fpsFor(sourceFps: number): number;
   lowersFrameRate: boolean;
+  /** It corrects its bitrate as it goes, from the bytes written. */
+  steersBitrate?: boolean;
   /** The rate it writes for this sound, or null where it would corrupt or drop it. */
   audioKbpsFor(audio: AudioFacts): number | null;
   /** Whether HDR is tone-mapped depends on the device, and the engine cannot tell. */
@@ -33,8 +35,14 @@ export type VideoAttempt = {
 /** Every call rejects with a `Failure` and leaves no partial file. None retries. */
 export type VideoEngine = {
   videoAbilities: VideoAbilities;
-  /** Rejects with `Unsupported`, naming the cause, for a file this engine cannot compress. */
-  probeVideo(file: Pick<PickedFile, 'uri' | 'reported'>): Promise<VideoFacts>;
+  /**
+   * Rejects with `Unsupported`, naming the cause, for a file this engine cannot compress. With
+   * `withContent`, an engine that can decodes a few frames for the plan.
+   */
+  probeVideo(
+    file: Pick<PickedFile, 'uri' | 'reported'>,
+    options?: { withContent: boolean },
+  ): Promise<VideoFacts>;
   /** Writes H.264 and AAC in MP4, index first, SDR, with the source's capture date. */
   compressVideo(
     source: VideoSource,

@@ -51,12 +51,13 @@ export const videoEngine: VideoEngine = {
     minBitsPerPixel: 0.07,
     fpsFor: (sourceFps) => sourceFps / Math.ceil(sourceFps / TOP_FPS),
     lowersFrameRate: true,
+    steersBitrate: true,
     audioKbpsFor: ({ undecodable }) => (undecodable ? null : AUDIO_KBPS),
     workingCopies: 1,
   },
 
-  async probeVideo({ uri }) {
-    const facts = await reader.call('probe', await fileAt(uri));
+  async probeVideo({ uri }, options) {
+    const facts = await reader.call('probe', { file: await fileAt(uri), ...options });
     writer.warm();
     return facts;
   },

@@ -4,6 +4,7 @@ import {
   canHalve,
   halve,
   planesIn,
+  sharpen,
   strideFor,
   weaveColour,
   type Planes,
@@ -60,13 +61,16 @@ export function framePreparer(target: Sides, hdr: boolean) {
     const isOverTwice = () => planes.width > 2 * target.width && planes.height > 2 * target.height;
     while (isOverTwice() && canHalve(planes)) planes = halve(planes);
 
-    const colourOffset = size * 1.5;
+    // Halving and then scaling blurs twice. Making up for that gains about half a dB.
+    const blursTwice = planes.width < sides.width && planes.width > target.width;
+    const [lightOffset, colourOffset] = [blursTwice ? size : 0, size * 1.5];
+    if (blursTwice) sharpen(planes, new Uint8ClampedArray(bytes.buffer, lightOffset));
     weaveColour(planes, bytes.subarray(colourOffset));
     return new VideoFrame(bytes, {
       format: 'NV12',
       codedWidth: planes.width,
       codedHeight: planes.height,
-      layout: [0, colourOffset].map((offset) => ({ offset, stride: planes.stride })),
+      layout: [lightOffset, colourOffset].map((offset) => ({ offset, stride: planes.stride })),
       timestamp: sample.microsecondTimestamp,
       colorSpace: hdr ? BT709 : sample.colorSpace.toJSON(),
     });

@@ -121,6 +121,9 @@ class HevcDecoder extends CustomVideoDecoder {
   }
 }
 
+export const needsOwnDecoder = async (track: InputVideoTrack): Promise<boolean> =>
+  refused.has((await track.getCodecParameterString()) ?? '');
+
 /** Whether the track can be decoded, by the browser or else by the app's own HEVC decoder. */
 export async function findDecoder(track: InputVideoTrack): Promise<boolean> {
   if (await track.canDecode()) return true;

@@ -2,12 +2,14 @@ import { VideoSample } from 'mediabunny';
 
 import { Failure } from '@/core/errors';
 import type { VideoFacts } from '@/core/video-facts';
+import { isScreenRecording } from '@/core/video-picture';
 import type { OpenVideo } from '@/platform/media/video/open-video';
 import { describeVideo } from '@/platform/media/video/read-facts';
 
 import { framePreparer } from './frame-preparer';
 import { findDecoder } from './hevc-decoder';
 import { frameSink } from './picture-frames';
+import { sampleContent } from './sample-content';
 
 const CODEC_NAMES: Record<string, string> = {
   avc: 'H.264',
@@ -27,10 +29,13 @@ export async function requireDecoder({ picture: { track } }: OpenVideo): Promise
   throw new Failure('Unsupported', `This browser cannot decode this video’s format (${name}).`);
 }
 
-export async function probe(video: OpenVideo): Promise<VideoFacts> {
+export async function probe(video: OpenVideo, withContent: boolean): Promise<VideoFacts> {
   const facts = await describeVideo(video);
   const undecodable = !(await video.sound?.track.canDecode());
-  return { ...facts, audio: facts.audio && { ...facts.audio, undecodable } };
+  const isWanted = withContent && !isScreenRecording(facts);
+  // Some videos decode only from their start. Those are planned from their index.
+  const content = isWanted ? await sampleContent(video, facts).catch(() => undefined) : undefined;
+  return { ...facts, content, audio: facts.audio && { ...facts.audio, undecodable } };
 }
 
 export type Still = { seconds: number; longEdgePx: number; quality: number };

@@ -1,4 +1,4 @@
-import { halve, planesIn, strideFor, weaveColour } from './planes';
+import { halve, planesIn, sharpen, strideFor, weaveColour } from './planes';
 import { toneMapper } from './tone-map';
 
 const sides = { width: 72, height: 8 };
@@ -17,6 +17,16 @@ test('halving gives the mean of each two by two block, in every plane', () => {
     });
     expect(half[plane]).toEqual(means);
   }
+});
+
+test('sharpening steepens an edge, within the range, and leaves flat parts alone', () => {
+  const planes = planesIn(new Uint8Array(size * 1.5), sides);
+  planes.y.set(planes.y.map((_, at) => (at % planes.stride < 3 ? 90 : 250)));
+  const sharp = new Uint8ClampedArray(size);
+  sharpen(planes, sharp);
+  expect([...sharp.subarray(planes.stride, planes.stride + 6)]).toEqual([
+    90, 90, 70, 255, 250, 250,
+  ]);
 });
 
 test('woven colour alternates blue and red', () => {

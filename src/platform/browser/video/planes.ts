@@ -54,6 +54,22 @@ export function halve(from: Planes): Planes {
   return to;
 }
 
+/** Writes the brightness with each sample set off from its four neighbours by an eighth more. */
+export function sharpen({ y, stride, width, height }: Planes, to: Uint8ClampedArray): void {
+  to.set(y);
+  for (let row = 1; row < height - 1; row++) {
+    let at = row * stride + 1;
+    let left = y[at - 1]!;
+    let middle = y[at]!;
+    for (const end = at + width - 2; at < end; at++) {
+      const right = y[at + 1]!;
+      to[at] = (12 * middle - left - right - y[at - stride]! - y[at + stride]! + 4) >> 3;
+      left = middle;
+      middle = right;
+    }
+  }
+}
+
 /** Writes the two colour planes as NV12's one, in which they alternate. */
 export function weaveColour({ u, v }: Planes, to: Uint8Array): void {
   const [us, vs, woven] = [wordsOf(u), wordsOf(v), wordsOf(to)];

@@ -18,7 +18,8 @@ const withDecodable = <Result>(file: File, task: (video: OpenVideo) => Promise<R
   withVideo(bytesOf(file), (video) => requireDecoder(video).then(() => task(video)));
 
 const api = {
-  probe: (file: File) => withDecodable(file, probe),
+  probe: ({ file, withContent = false }: { file: File; withContent?: boolean }) =>
+    withDecodable(file, (video) => probe(video, withContent)),
 
   still: ({ file, ...still }: { file: File } & Still) =>
     withDecodable(file, (video) => drawStill(video, still)),

@@ -1,6 +1,7 @@
 import { EncodedPacketSink, type EncodedPacket, type InputTrack } from 'mediabunny';
 
 import { MB } from '@/constants/units';
+import { mean, sum } from '@/utils/statistics';
 
 import type { OpenVideo, Playing } from './open-video';
 import { paddingShare } from './padding';
@@ -23,10 +24,6 @@ const WINDOW_S = 1.5;
 const UNINDEXED_BYTES = 5 * MB;
 /** One dropped frame doubles a gap, and cameras do drop frames; a still screen waits longer. */
 const STALL_GAPS = 2.5;
-
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-
-const mean = (values: number[]) => sum(values) / values.length;
 
 const quantile = (values: number[], share: number) =>
   [...values].sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
