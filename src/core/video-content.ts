@@ -1,7 +1,7 @@
 import { clamp } from '@/utils/clamp';
 import { mean } from '@/utils/statistics';
 
-import type { VideoContent } from './video-facts';
+import type { VideoContent, VideoFacts } from './video-facts';
 
 /** Some rows of a frame, end to end, as brightness from 0 to 255. */
 export type Rows = { width: number; levels: Uint8Array };
@@ -11,8 +11,21 @@ const SPANS_PX = [1, 2, 4, 8];
 const BLANK_DETAIL = 4;
 
 /** Fitted to Chromium's encoder, as docs/video-sizes.md tells: a typical clip, and how others differ. */
-const TYPICAL = { bitsPerPixel: 0.026, detail: 500, motion: 7, shortSide: 720, keyFrameRatio: 8 };
-const POWERS = { detail: -0.27, motion: 0.54, shortSide: -0.63, keyFrameRatio: -0.15 };
+const TYPICAL = {
+  bitsPerPixel: 0.026,
+  detail: 500,
+  motion: 7,
+  shortSide: 720,
+  keyFrameRatio: 8,
+  seconds: 5,
+};
+const POWERS = {
+  detail: -0.27,
+  motion: 0.54,
+  shortSide: -0.63,
+  keyFrameRatio: -0.15,
+  seconds: -0.3,
+};
 /** Even a still picture costs as much as this motion. */
 const RESTING_MOTION = 3;
 
@@ -70,7 +83,7 @@ type Step = {
  */
 export function breakEvenBitsPerPixel(
   content: VideoContent,
-  keyFrameRatio: number | undefined,
+  { keyFrameRatio, durationMs }: VideoFacts,
   { shortSide, nextShrink, frameStride }: Step,
 ): number {
   const factor = (name: keyof typeof POWERS, value: number) =>
@@ -80,6 +93,8 @@ export function breakEvenBitsPerPixel(
     factor('detail', detailAt(content, nextShrink)) *
     factor('motion', content.motion * frameStride + RESTING_MOTION) *
     factor('shortSide', shortSide) *
-    factor('keyFrameRatio', keyFrameRatio || TYPICAL.keyFrameRatio)
+    factor('keyFrameRatio', keyFrameRatio || TYPICAL.keyFrameRatio) *
+    // A short video has few frames over which to spread the cost of its first.
+    factor('seconds', clamp(durationMs / 1000, 1, TYPICAL.seconds))
   );
 }

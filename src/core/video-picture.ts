@@ -82,7 +82,7 @@ function cameraBitsPerPixel(source: VideoSource, picture: Picture, abilities: Vi
     return Math.min(abilities.minBitsPerPixel, Math.max(least, atRatioOne / (keyFrameRatio || 1)));
   }
   const next = FIRST_ENCODE_NOTCHES.find((notch) => notch < shortSide(picture));
-  return breakEvenBitsPerPixel(content, keyFrameRatio, {
+  return breakEvenBitsPerPixel(content, source, {
     shortSide: shortSide(picture),
     nextShrink: shortSide(source) / (next ?? LAST_RESORT_NOTCH),
     frameStride: source.fps / picture.fps,
