@@ -121,6 +121,26 @@ test('portrait players stand side by side, and pause on one frame at 60 fps', as
   await expect.poll(async () => new Set(await framesShown(page)).size).toBe(1);
 });
 
+test('a trimmed original, and one whose clock starts late, pause on the same frame', async ({
+  snug,
+  page,
+}) => {
+  const whole = numberedVideo(snug, '320x180', 30);
+  const cuts: [string[], number][] = [
+    [['-ss', '1.31', '-i', whole], 40],
+    [['-i', whole, '-an', '-output_ts_offset', '3'], 0],
+  ];
+  for (const [options, first] of cuts) {
+    const source = snug.newPath('cut.mp4');
+    ffmpeg(...options, '-c', 'copy', source);
+    await snug.goHome();
+    await compressed(snug, 'video', source, 'Level', 'Strong');
+    await expect.poll(() => framesShown(page)).toEqual([first, first]);
+    await page.getByRole('slider', { name: 'Position' }).fill('20');
+    await expect.poll(() => framesShown(page)).toEqual([first + 20, first + 20]);
+  }
+});
+
 test('an original that the browser cannot play shows as a still of the same frame', async ({
   snug,
   page,

@@ -29,6 +29,8 @@ export const videoFacts = v.object({
   durationMs: v.number(),
   /** The picture's own length, which is shorter where the sound runs on. */
   pictureMs: v.optional(v.number()),
+  /** A cut from a stream does not start at zero. Set by an engine whose output does. */
+  skippedStartMs: v.optional(v.number()),
   /** Of the video track alone. */
   sourceBitrateKbps: v.number(),
   /** The share of that bitrate that is filler, there only to hold it constant. */

@@ -53,6 +53,13 @@ function setUp(beforeTraits?, afterTraits?) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
+test('a frame is the same a little later in a trimmed video, but not in an uneven one', () => {
+  const uneven = timelineOf({ fps: 30, durationMs: 60_000, unevenFrames: true });
+  expect([5, 5.02].map((afterS) => minute.matchAt(5, afterS))).toEqual([null, null]);
+  expect(minute.matchAt(5, 4.99)).toBeCloseTo(5.032, 3);
+  expect([5, 5.02].map((afterS) => uneven.matchAt(5, afterS))).toEqual([null, 5.001]);
+});
+
 describe('playback', () => {
   test('the two stay within 100 ms, whatever their clocks and start-up times', () => {
     const traits = fc.record({
@@ -67,6 +74,25 @@ describe('playback', () => {
       playback.pause();
     });
     fc.assert(staysInStep, { seed: 7, numRuns: 50 });
+  });
+
+  test('an original that stops a frame short is matched once, until play resumes', () => {
+    const { before, after, playback } = setUp();
+    before.frameTime = () => null;
+    after.frameTime = () => 9;
+    playback.scrub(9.02);
+    playback.matchFrames();
+    expect(after.seconds).toBe(before.seconds);
+
+    before.frameTime = () => 8.8;
+    playback.matchFrames();
+    expect(after.seconds).toBeCloseTo(8.83);
+    before.frameTime = () => 5;
+    playback.matchFrames();
+    expect(after.seconds).toBeCloseTo(8.83);
+
+    playback.play();
+    expect(after.seconds).toBe(before.seconds);
   });
 
   test('a small drift is mended without breaking the sound', () => {

@@ -8,14 +8,20 @@ export type Player = {
   pause(): void;
   /** Neither playing nor waiting for data. */
   isStopped(): boolean;
+  /** When the frame on show begins, or null during a seek. Absent where a player cannot tell. */
+  frameTime?(): number | null;
 };
 
 export type VideoPictureProps = {
   url: string;
   label: string;
   muted: boolean;
+  /** The time in the file that counts as zero. */
+  startS: number;
   /** Gets the player once it can show a picture, and null just before it is released. */
   onPlayer: (player: Player | null) => void;
+  /** Called by a player that has `frameTime`. */
+  onSeeked: () => void;
   onEnd: () => void;
   onError: () => void;
 };

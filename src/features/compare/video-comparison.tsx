@@ -37,7 +37,9 @@ export function VideoComparison({ item, output, onExpand }: ComparisonProps<Vide
         url={url}
         label={label}
         muted={side === 'before'}
+        startS={side === 'before' ? (item.skippedStartMs ?? 0) / 1000 : 0}
         onPlayer={(player) => playback.attach(side, player)}
+        onSeeked={playback.matchFrames}
         onEnd={playback.end}
         onError={onError}
       />

@@ -2,18 +2,34 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Player, VideoPictureProps } from './player';
 
-const controlsOf = (video: HTMLVideoElement): Player => ({
-  time: () => video.currentTime,
-  seek: (seconds) => (video.currentTime = seconds),
+const controlsOf = (video: HTMLVideoElement, startS: number): Player => ({
+  time: () => video.currentTime - startS,
+  seek: (seconds) => (video.currentTime = startS + seconds),
   setRate: (rate) => (video.playbackRate = rate),
   // A pause rejects a play that has not begun. A real refusal shows as a stopped player.
   play: () => void video.play().catch(() => {}),
   pause: () => video.pause(),
   isStopped: () => video.paused,
+  frameTime() {
+    if (video.seeking || video.readyState < video.HAVE_CURRENT_DATA) return null;
+    const frame = new VideoFrame(video);
+    const { timestamp } = frame;
+    frame.close();
+    return timestamp / 1e6 - startS;
+  },
 });
 
 /** expo-video's web player is never released, and cannot tell that a video has no picture. */
-export function VideoPicture({ url, label, muted, onPlayer, onEnd, onError }: VideoPictureProps) {
+export function VideoPicture({
+  url,
+  label,
+  muted,
+  startS,
+  onPlayer,
+  onSeeked,
+  onEnd,
+  onError,
+}: VideoPictureProps) {
   const element = useRef<HTMLVideoElement>(null);
   const report = useEffectEvent(onPlayer);
 
@@ -37,8 +53,9 @@ export function VideoPicture({ url, label, muted, onPlayer, onEnd, onError }: Vi
       disablePictureInPicture
       // Without a decoder for the picture, a browser plays the sound alone and reports no error.
       onLoadedMetadata={({ currentTarget: video }) =>
-        video.videoWidth ? onPlayer(controlsOf(video)) : onError()
+        video.videoWidth ? onPlayer(controlsOf(video, startS)) : onError()
       }
+      onSeeked={onSeeked}
       onEnded={onEnd}
       onError={onError}
       style={{ width: '100%', height: '100%', objectFit: 'fill' }}

@@ -35,7 +35,12 @@ export async function probe(video: OpenVideo, withContent: boolean): Promise<Vid
   const isWanted = withContent && !isScreenRecording(facts);
   // Some videos decode only from their start. Those are planned from their index.
   const content = isWanted ? await sampleContent(video, facts).catch(() => undefined) : undefined;
-  return { ...facts, content, audio: facts.audio && { ...facts.audio, undecodable } };
+  return {
+    ...facts,
+    content,
+    skippedStartMs: video.startS * 1000,
+    audio: facts.audio && { ...facts.audio, undecodable },
+  };
 }
 
 export type Still = { seconds: number; longEdgePx: number; quality: number };

@@ -27,6 +27,8 @@ export type OpenVideo = {
   input: Input;
   picture: Playing<InputVideoTrack>;
   sound: Playing<InputAudioTrack> | null;
+  /** Where that clock starts on the file's own. */
+  startS: number;
   durationS: number;
   mp4: { outer: Box[]; index: Mp4Index; isFragmented: boolean } | null;
 };
@@ -110,7 +112,7 @@ async function open(file: ReadableBytes, input: Input): Promise<OpenVideo> {
   if (stated && isWellShortOf(await input.computeDuration(), stated)) throw refuse('cutShort');
   if (!(end > start)) throw refuse('noPicture');
   for (const span of spans) span.at -= start;
-  return { file, input, picture, sound, durationS: end - start, mp4 };
+  return { file, input, picture, sound, startS: start, durationS: end - start, mp4 };
 }
 
 /** Opens a video for the length of a task. A file that is no whole video is refused by name. */
