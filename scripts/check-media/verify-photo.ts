@@ -19,10 +19,10 @@ const EXTENSIONS: Record<string, RegExp> = { jpeg: /jpe?g/, heif: /hei[cf]|avif/
 export const describePhoto = (file: string) => sharp(file, { limitInputPixels: false }).metadata();
 
 /** sharp has no HEVC decoder. heif-convert turns the pixels but leaves the EXIF orientation. */
-function convertHeic(file: string): Buffer {
+function convertHeic(file: string, hasAlpha: boolean): Buffer {
   const folder = mkdtempSync(path.join(tmpdir(), 'snug-heic-'));
   try {
-    run('heif-convert', ['-q', 98, file, path.join(folder, 'photo.jpg')]);
+    run('heif-convert', ['-q', 98, file, path.join(folder, hasAlpha ? 'photo.png' : 'photo.jpg')]);
     return readFileSync(path.join(folder, readdirSync(folder).sort()[0]!));
   } finally {
     rmSync(folder, { recursive: true });
@@ -36,7 +36,7 @@ function convertHeic(file: string): Buffer {
 async function decode(file: string, via?: Sides) {
   const facts = await describePhoto(file);
   const isHeic = facts.compression === 'hevc';
-  const input = isHeic ? convertHeic(file) : file;
+  const input = isHeic ? convertHeic(file, facts.hasAlpha) : file;
   const { width, height } = via ?? facts.autoOrient;
   const miniature = async (ignoreIcc: boolean) => {
     const pixels = await sharp(input, { limitInputPixels: false, autoOrient: !isHeic, ignoreIcc })

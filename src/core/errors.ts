@@ -23,6 +23,12 @@ export function isFailure(error: unknown, code?: FailureCode): error is Failure 
   return error instanceof Failure && (code === undefined || error.code === code);
 }
 
+/** For `catch`, where a step has a fallback: every other failure goes through. */
+export function nullIfUnsupported(error: unknown): null {
+  if (isFailure(error, 'Unsupported')) return null;
+  throw error;
+}
+
 export const fileIsGone = (): Failure =>
   new Failure('Unsupported', 'This file has changed or is no longer here. Choose it again.');
 

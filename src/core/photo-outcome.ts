@@ -1,6 +1,6 @@
 import { extensionFor } from '@/utils/mime-types';
 
-import { isFailure, stopIfAborted } from './errors';
+import { nullIfUnsupported, stopIfAborted } from './errors';
 import type { Choices, PhotoSource } from './model';
 import {
   CONVERSION_QUALITY,
@@ -31,10 +31,7 @@ const beats = (file: Encoded, rival: Encoded, targetBytes: number) =>
 async function cleanCopy(source: PhotoSource, context: ShrinkContext): Promise<Encoded | null> {
   if (mustConvert(source)) return null;
   const uri = context.newOutputUri(source, extensionOfType(source.mimeType));
-  return context.compressor.cleanPhoto(source, uri, context.signal).catch((error) => {
-    if (isFailure(error, 'Unsupported')) return null;
-    throw error;
-  });
+  return context.compressor.cleanPhoto(source, uri, context.signal).catch(nullIfUnsupported);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { extensionFor } from '@/utils/mime-types';
 
-import { Failure, isFailure } from './errors';
+import { Failure, isFailure, nullIfUnsupported } from './errors';
 import type { Choices, VideoSource } from './model';
 import type { Encoded, VideoAttempt } from './ports';
 import type { ShrinkContext, Shrunk } from './shrink';
@@ -57,10 +57,7 @@ async function cleanCopy(source: VideoSource, context: ShrinkContext): Promise<E
     source,
     extension === 'webm' || extension === 'mkv' ? extension : 'mp4',
   );
-  return context.compressor.cleanVideo(source, uri, context.signal).catch((error) => {
-    if (isFailure(error, 'Unsupported')) return null;
-    throw error;
-  });
+  return context.compressor.cleanVideo(source, uri, context.signal).catch(nullIfUnsupported);
 }
 
 /** Encodes by the plan, retries while too large, and keeps the best. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { defaultLimits, type Limits } from '@/constants/limits';
+import { mean } from '@/utils/statistics';
 
 import type { History } from './history';
 import type { Choices, Job, MediaKind, Source } from './model';
@@ -51,5 +52,4 @@ export const createState = (): StateStore =>
     run: null,
   }));
 
-export const overallFraction = (fractions: number[]): number =>
-  fractions.reduce((sum, fraction) => sum + fraction, 0) / fractions.length;
+export const overallFraction = (fractions: number[]): number => mean(fractions);

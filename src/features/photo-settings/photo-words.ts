@@ -1,5 +1,6 @@
 import type { Choices, PhotoSource, Source } from '@/core/model';
 import { countOf, formatBytes } from '@/utils/format';
+import { sum } from '@/utils/statistics';
 
 type Scope = Choices['targetScope'];
 
@@ -7,7 +8,7 @@ type Scope = Choices['targetScope'];
 export function targetSubject(photos: PhotoSource[], scope: Scope) {
   const sizes = photos.map(({ sourceBytes }) => sourceBytes);
   if (scope === 'together') {
-    return { bytes: sizes.reduce((sum, bytes) => sum + bytes), subject: 'Together they are only' };
+    return { bytes: sum(sizes), subject: 'Together they are only' };
   }
   const subject = photos.length === 1 ? 'This photo is only' : 'The largest is only';
   return { bytes: Math.max(...sizes), subject };
