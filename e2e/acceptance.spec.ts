@@ -124,5 +124,7 @@ test('12: delete history', async ({ snug }) => {
   await expect(snug.page.getByText('History cleared')).toBeVisible();
   await snug.button('Back').click();
   await expect(snug.shown('recent-job')).toHaveCount(0);
-  expect([await snug.storedFiles(), (await snug.history()).jobs]).toEqual([[], []]);
+  expect((await snug.history()).jobs).toEqual([]);
+  // A thumbnail that was still being drawn is deleted as soon as it is done.
+  await expect.poll(() => snug.storedFiles()).toEqual([]);
 });

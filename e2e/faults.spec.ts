@@ -167,13 +167,14 @@ test('two tabs share one history, and neither harms the other’s job', async ({
   context,
 }, info) => {
   await finishShortJob(snug);
-  await startLongJob(snug);
-
   const other = new Driver(await context.newPage(), info.outputPath('other'));
   await other.goHome();
   await other.button('Settings').click();
   await other.button('Clear history and cached outputs').click();
+  await startLongJob(snug);
   await other.button('Clear').click();
+  await expect(other.page.getByText('History cleared')).toBeVisible();
+  expect(await statuses(snug)).toEqual(['running']);
   await other.button('Back').click();
   await other.pick('photo', await smallPhoto());
   await other.compress();

@@ -18,6 +18,8 @@ test('11: offline. Once loaded, Snug compresses and reloads with the network off
 }) => {
   // A server of its own, which can be shut: no request can then get through by another way.
   const server = await serve(DIST);
+  // The page that every test starts on has requests of its own to finish.
+  await stored(page);
   const origins = new Set<string>();
   context.on('request', (request) => origins.add(new URL(request.url()).origin));
   await page.goto(server.url);

@@ -26,11 +26,14 @@ export function listStoredFiles(page: Page): Promise<{ id: string; bytes: number
 }
 
 export async function readHistory(page: Page): Promise<History> {
-  const text = await page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    const handle = await root.getFileHandle('history.json').catch(() => null);
-    return handle && (await handle.getFile()).text();
-  });
+  // Under the app's own lock: a file that is replaced while it is being read cannot be read.
+  const text = await page.evaluate(() =>
+    navigator.locks.request('history.json', async () => {
+      const root = await navigator.storage.getDirectory();
+      const handle = await root.getFileHandle('history.json').catch(() => null);
+      return handle && (await handle.getFile()).text();
+    }),
+  );
   return text ? JSON.parse(text) : { version: 1, jobs: [], settings: [], items: [], outputs: [] };
 }
 

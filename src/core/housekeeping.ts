@@ -1,4 +1,5 @@
 import { MB } from '@/constants/units';
+import { sum } from '@/utils/statistics';
 
 import { Failure } from './errors';
 import type { JobRecord } from './history';
@@ -67,7 +68,7 @@ export function createHousekeeping(services: Services, state: StateStore, keeper
   /** Makes originals outlast this run of the app, within the cap and the room to spare. */
   async function keepSources(sources: SourceFile[]): Promise<void> {
     await evictSources(await files.ids());
-    const bytes = sources.reduce((sum, source) => sum + source.sourceBytes, 0);
+    const bytes = sum(sources.map(({ sourceBytes }) => sourceBytes));
     const spareBytes = (await files.freeBytes()) * COPIES_SHARE_OF_FREE;
     if (bytes > Math.min(SOURCE_COPIES_CAP_BYTES, spareBytes)) return;
     for (const source of sources) await files.retain(source.sourceUri);

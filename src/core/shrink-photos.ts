@@ -1,3 +1,5 @@
+import { sum } from '@/utils/statistics';
+
 import { Failure, isFailure, reasonFor, stopIfAborted } from './errors';
 import type { Choices, PhotoSource } from './model';
 import { equalShare, shareOut } from './photo-budget';
@@ -17,7 +19,7 @@ const MAX_PIXELS_AT_ONCE = 102_000_000;
 type Entry = { source: PhotoSource; index: number; shareBytes: number; result: Shrunk };
 
 const bytesOf = ({ result }: Entry) => (result.outcome === 'failed' ? 0 : result.file.bytes);
-const totalOf = (entries: Entry[]) => entries.reduce((sum, entry) => sum + bytesOf(entry), 0);
+const totalOf = (entries: Entry[]) => sum(entries.map(bytesOf));
 
 const sharedTargetOf = (choices: Choices) =>
   choices.targetScope === 'together' ? targetOf(choices) : null;

@@ -4,7 +4,7 @@
  */
 import fs from 'node:fs';
 
-import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import sharp from 'sharp';
 import { toast } from 'sonner-native';
 
@@ -29,7 +29,7 @@ jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 export { phone, waitFor };
 export const encoder = standIn.controls;
 
-const SLOW = { timeout: 10_000 };
+configure({ asyncUtilTimeout: 10_000 });
 
 /** 60 s at 8,000 kbps, with 128 kbps of sound. */
 export const minuteClip = {
@@ -66,12 +66,12 @@ export async function launch(initialUrl = '/') {
   // The app works on between a test's steps, as on a phone, so tests wait for what they expect.
   jest.useRealTimers();
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  await screen.findAllByRole('button', {}, SLOW);
+  await screen.findAllByRole('button');
 }
 
-export const button = (name) => screen.findByRole('button', { name }, SLOW);
-export const see = (text) => screen.findByText(text, {}, SLOW);
-export const enabled = (name) => screen.findByRole('button', { name, disabled: false }, SLOW);
+export const button = (name) => screen.findByRole('button', { name });
+export const see = (text) => screen.findByText(text);
+export const enabled = (name) => screen.findByRole('button', { name, disabled: false });
 export const tap = async (name) => void fireEvent.press(await enabled(name));
 export const choose = (...names) =>
   names.forEach((name) => fireEvent.press(screen.getByRole('radio', { name })));
@@ -91,7 +91,7 @@ export async function pick(kind: 'Video' | 'Photos', ...picked) {
 
 export async function compress() {
   await tap('Compress');
-  return screen.findAllByTestId('result-item', {}, SLOW);
+  return screen.findAllByTestId('result-item');
 }
 
 /** From Home to the Result of a short video. Gives the original. */

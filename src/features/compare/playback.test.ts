@@ -60,6 +60,10 @@ test('a frame is the same a little later in a trimmed video, but not in an uneve
   expect([5, 5.02].map((afterS) => uneven.matchAt(5, afterS))).toEqual([null, 5.001]);
 });
 
+test('a video with dropped frames opens on its first', () => {
+  expect(timelineOf({ fps: 28.7, durationMs: 60_000 }).matchAt(0, 0)).toBeLessThan(1 / 30);
+});
+
 describe('playback', () => {
   test('the two stay within 100 ms, whatever their clocks and start-up times', () => {
     const traits = fc.record({
@@ -76,7 +80,7 @@ describe('playback', () => {
     fc.assert(staysInStep, { seed: 7, numRuns: 50 });
   });
 
-  test('an original that stops a frame short is matched once, until play resumes', () => {
+  test('an original that stops a frame short is followed, once for each frame, until play resumes', () => {
     const { before, after, playback } = setUp();
     before.frameTime = () => null;
     after.frameTime = () => 9;
@@ -87,9 +91,13 @@ describe('playback', () => {
     before.frameTime = () => 8.8;
     playback.matchFrames();
     expect(after.seconds).toBeCloseTo(8.83);
-    before.frameTime = () => 5;
+    after.seek = jest.fn(after.seek);
     playback.matchFrames();
-    expect(after.seconds).toBeCloseTo(8.83);
+    expect(after.seek).not.toHaveBeenCalled();
+    // The frame before was a late report from before the seek.
+    before.frameTime = () => 8.5;
+    playback.matchFrames();
+    expect(after.seconds).toBeCloseTo(8.53);
 
     playback.play();
     expect(after.seconds).toBe(before.seconds);

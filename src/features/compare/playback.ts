@@ -30,8 +30,8 @@ export function createPlayback(timeline: Timeline) {
   let rate = 1;
   let stoppedTicks = 0;
   let playsAfterScrub = false;
-  /** The output has left the position for the original's frame. */
-  let isMatched = false;
+  /** Where the output has gone to show the original's frame, if it has left the position. */
+  let matchedS: number | null = null;
 
   function setRunning(side: Side, runs: boolean) {
     const player = players.get(side);
@@ -66,7 +66,7 @@ export function createPlayback(timeline: Timeline) {
 
   function stopAt(seconds: number) {
     clearInterval(timer);
-    isMatched = false;
+    matchedS = null;
     store.setState({ playing: false, seconds: timeline.snap(seconds) });
     for (const [side, player] of players) {
       setRunning(side, false);
@@ -81,7 +81,7 @@ export function createPlayback(timeline: Timeline) {
   function play() {
     if (store.getState().playing) return;
     if (isAtEnd()) stopAt(0);
-    else if (isMatched) stopAt(store.getState().seconds);
+    else if (matchedS !== null) stopAt(store.getState().seconds);
     store.setState({ playing: true });
     stoppedTicks = 0;
     timer = setInterval(tick, TICK_MS);
@@ -97,12 +97,12 @@ export function createPlayback(timeline: Timeline) {
 
     /** In a trimmed or unevenly timed original, a seek can end a frame off. The output follows it. */
     matchFrames() {
-      if (store.getState().playing || isMatched) return;
+      if (store.getState().playing) return;
       const after = players.get('after');
       const [beforeS, afterS] = [players.get('before')?.frameTime?.(), after?.frameTime?.()];
       const matchS = beforeS == null || afterS == null ? null : timeline.matchAt(beforeS, afterS);
-      if (matchS === null) return;
-      isMatched = true;
+      if (matchS === null || matchS === matchedS) return;
+      matchedS = matchS;
       after?.seek(matchS);
     },
 

@@ -20,8 +20,8 @@ export type VideoPictureProps = {
   startS: number;
   /** Gets the player once it can show a picture, and null just before it is released. */
   onPlayer: (player: Player | null) => void;
-  /** Called by a player that has `frameTime`. */
-  onSeeked: () => void;
+  /** Called for each frame shown, by a player that has `frameTime`. */
+  onFrame: () => void;
   onEnd: () => void;
   onError: () => void;
 };

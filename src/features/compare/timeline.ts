@@ -30,8 +30,10 @@ export function timelineOf({
     stepAt: (seconds: number) => Math.round((stopAt(seconds) / (lastStop || 1)) * steps),
     /** Given when each side's frame begins: where to seek the output, or null if it is the same frame. */
     matchAt(beforeS: number, afterS: number) {
-      // The output's first frame may be the part of one that a trim left.
-      const isSame = afterS > Math.max(0, beforeS - ROUNDING_S) && afterS <= beforeS + mostLaterS;
+      // The output may start with the part of a frame that a trim left. Dropped frames lower the
+      // mean rate, so the step past that part is no longer than a frame at a camera's usual rate.
+      if (afterS === 0) return beforeS + Math.min(mostLaterS, 1 / (KEPT_FPS * stride) - ROUNDING_S);
+      const isSame = afterS > beforeS - ROUNDING_S && afterS <= beforeS + mostLaterS;
       return isSame ? null : beforeS + mostLaterS;
     },
     timeAtStep: (step: number) => timeOf(Math.round((step / steps) * lastStop)),

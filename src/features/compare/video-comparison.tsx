@@ -39,7 +39,7 @@ export function VideoComparison({ item, output, onExpand }: ComparisonProps<Vide
         muted={side === 'before'}
         startS={side === 'before' ? (item.skippedStartMs ?? 0) / 1000 : 0}
         onPlayer={(player) => playback.attach(side, player)}
-        onSeeked={playback.matchFrames}
+        onFrame={playback.matchFrames}
         onEnd={playback.end}
         onError={onError}
       />

@@ -2,22 +2,27 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Player, VideoPictureProps } from './player';
 
-const controlsOf = (video: HTMLVideoElement, startS: number): Player => ({
-  time: () => video.currentTime - startS,
-  seek: (seconds) => (video.currentTime = startS + seconds),
-  setRate: (rate) => (video.playbackRate = rate),
-  // A pause rejects a play that has not begun. A real refusal shows as a stopped player.
-  play: () => void video.play().catch(() => {}),
-  pause: () => video.pause(),
-  isStopped: () => video.paused,
-  frameTime() {
-    if (video.seeking || video.readyState < video.HAVE_CURRENT_DATA) return null;
-    const frame = new VideoFrame(video);
-    const { timestamp } = frame;
-    frame.close();
-    return timestamp / 1e6 - startS;
-  },
-});
+function controlsOf(video: HTMLVideoElement, startS: number, onFrame: () => void): Player {
+  let frameS: number | null = null;
+  video.requestVideoFrameCallback(function noteFrame(_, { mediaTime }) {
+    frameS = mediaTime - startS;
+    video.requestVideoFrameCallback(noteFrame);
+    onFrame();
+  });
+  return {
+    time: () => video.currentTime - startS,
+    seek(seconds) {
+      frameS = null;
+      video.currentTime = startS + seconds;
+    },
+    setRate: (rate) => (video.playbackRate = rate),
+    // A pause rejects a play that has not begun. A real refusal shows as a stopped player.
+    play: () => void video.play().catch(() => {}),
+    pause: () => video.pause(),
+    isStopped: () => video.paused,
+    frameTime: () => frameS,
+  };
+}
 
 /** expo-video's web player is never released, and cannot tell that a video has no picture. */
 export function VideoPicture({
@@ -26,7 +31,7 @@ export function VideoPicture({
   muted,
   startS,
   onPlayer,
-  onSeeked,
+  onFrame,
   onEnd,
   onError,
 }: VideoPictureProps) {
@@ -53,9 +58,8 @@ export function VideoPicture({
       disablePictureInPicture
       // Without a decoder for the picture, a browser plays the sound alone and reports no error.
       onLoadedMetadata={({ currentTarget: video }) =>
-        video.videoWidth ? onPlayer(controlsOf(video, startS)) : onError()
+        video.videoWidth ? onPlayer(controlsOf(video, startS, onFrame)) : onError()
       }
-      onSeeked={onSeeked}
       onEnded={onEnd}
       onError={onError}
       style={{ width: '100%', height: '100%', objectFit: 'fill' }}

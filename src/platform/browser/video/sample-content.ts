@@ -15,11 +15,14 @@ const MOMENTS = { several: [1 / 6, 1 / 2, 5 / 6], one: [1 / 2] };
 const MOST_PIXELS_FOR_SEVERAL = 2_200_000;
 
 /** Null for a frame that has no plane of brightness to read. */
-async function rowsOf(sample: VideoSample): Promise<Rows | null> {
+async function rowsOf(
+  sample: VideoSample,
+  scratch: { buffer?: ArrayBuffer },
+): Promise<Rows | null> {
   const [isPlanar, bits = 8] = /^(?:NV12|I4\d\dA?)(?:P(\d+))?$/.exec(sample.format ?? '') ?? [];
   if (!isPlanar) return null;
   const { width, height } = sample.visibleRect;
-  const buffer = new ArrayBuffer(sample.allocationSize());
+  const buffer = (scratch.buffer ??= new ArrayBuffer(sample.allocationSize()));
   await sample.copyTo(buffer);
   const plane = new (bits === 8 ? Uint8Array : Uint16Array)(buffer, 0, width * height);
   const extraBits = Number(bits) - 8;
@@ -48,8 +51,9 @@ export async function sampleContent(
   async function momentAt(startS: number) {
     const timesS = Array.from({ length: FRAMES_PER_MOMENT }, (_, n) => startS + (n + 0.5) / fps);
     const frames: Rows[] = [];
+    const scratch = {};
     for await (const sample of frameSink(track).samplesAtTimestamps(timesS)) {
-      const rows = sample && (await rowsOf(sample).finally(() => sample.close()));
+      const rows = sample && (await rowsOf(sample, scratch).finally(() => sample.close()));
       if (rows) frames.push(rows);
     }
     return frames;
