@@ -1,4 +1,6 @@
-import { overallFraction, type Run, type StateStore } from './state';
+import { mean } from '@/utils/statistics';
+
+import type { Run, StateStore } from './state';
 
 /** Engines report every frame or attempt, and redrawing that often would slow them down. */
 const REDRAW_MS = 100;
@@ -16,7 +18,7 @@ export function createProgressReporter(state: StateStore, started: Run) {
     isDue = false;
     const { run } = state.getState();
     if (run?.jobId !== started.jobId || run.status !== 'running') return;
-    const done = overallFraction(fractions);
+    const done = mean(fractions);
     const elapsedMs = Date.now() - attemptStartedAtMs;
     const isSettled = elapsedMs >= SETTLED.afterMs && done >= SETTLED.fraction;
     const remainingMs = isSettled ? (elapsedMs * (1 - done)) / done : null;

@@ -1,4 +1,5 @@
 import { countOf } from '@/utils/format';
+import { sum } from '@/utils/statistics';
 
 import type { Choices, PhotoSource } from './model';
 import type { PhotoAbilities, PhotoFormat } from './ports';
@@ -63,7 +64,7 @@ export function guessBytes(source: PhotoSource, choices: Choices, shareBytes: nu
 /** A quick estimate of the whole batch's output, for the storage check. */
 export function photoSpaceBytes(sources: PhotoSource[], choices: Choices): number {
   const targetBytes = targetOf(choices);
-  const total = sources.reduce((sum, source) => sum + guessBytes(source, choices, targetBytes), 0);
+  const total = sum(sources.map((source) => guessBytes(source, choices, targetBytes)));
   return choices.targetScope === 'together' ? Math.min(total, targetBytes ?? total) : total;
 }
 

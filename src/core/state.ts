@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { defaultLimits, type Limits } from '@/constants/limits';
-import { mean } from '@/utils/statistics';
 
 import type { History } from './history';
 import type { Choices, Job, MediaKind, Source } from './model';
@@ -51,5 +50,3 @@ export const createState = (): StateStore =>
     draft: null,
     run: null,
   }));
-
-export const overallFraction = (fractions: number[]): number => mean(fractions);

@@ -19,6 +19,7 @@ import { goBack } from '@/hooks/navigation';
 import { useSnug, useSnugState } from '@/hooks/use-snug';
 import { useStartJob } from '@/hooks/use-start-job';
 import { countOf, formatBytes, formatSides } from '@/utils/format';
+import { sum } from '@/utils/statistics';
 
 import { PhotoGrid } from './photo-grid';
 import { targetHint, targetSubject, unreadableNotice } from './photo-words';
@@ -73,7 +74,7 @@ export function PhotoSettingsScreen({ draft }: { draft: Draft }) {
   const { start, refusal } = useStartJob(draft, choices);
   const estimate = usePhotoEstimate(photos, choices);
 
-  const totalBytes = draft.sources.reduce((sum, source) => sum + source.sourceBytes, 0);
+  const totalBytes = sum(draft.sources.map(({ sourceBytes }) => sourceBytes));
   const title = `${countOf(draft.sources.length, 'photo')} · ${formatBytes(totalBytes)}`;
   const unreadable = unreadableNotice(draft.sources);
   // The first stays in view; pinning them all would leave a small phone no room for the controls.

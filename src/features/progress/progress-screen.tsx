@@ -8,12 +8,13 @@ import { Dialog, type Question } from '@/components/dialog';
 import { Label } from '@/components/label';
 import { Screen } from '@/components/screen';
 import { space } from '@/constants/space';
-import { overallFraction, type Run } from '@/core/state';
+import type { Run } from '@/core/state';
 import { goBack, goHome } from '@/hooks/navigation';
 import { useJustAppeared } from '@/hooks/use-just-appeared';
 import { useRows } from '@/hooks/use-rows';
 import { useSnug } from '@/hooks/use-snug';
 import { formatTimeLeft } from '@/utils/format';
+import { mean } from '@/utils/statistics';
 
 import { ItemProgress } from './item-progress';
 import { Ring } from './ring';
@@ -58,7 +59,7 @@ export function ProgressScreen({ run }: { run: Run }) {
       ruled={isBatch}
       footer={<Button label="Cancel" disabled={justAppeared} onPress={jobs.cancel} />}>
       <View style={[styles.summary, !isBatch && styles.alone]}>
-        <Ring fraction={overallFraction(fractions)} />
+        <Ring fraction={mean(fractions)} />
         <Label role="heading" variant="figure" centred>
           {attempt > 1 ? 'Making it fit…' : 'Compressing…'}
         </Label>

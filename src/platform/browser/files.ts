@@ -2,6 +2,7 @@ import { fileIsGone } from '@/core/errors';
 import type { FileStore } from '@/core/ports';
 import { extensionOf, idOf, nameOf, type StoredUri } from '@/core/stored-uri';
 import { mimeTypeFor } from '@/utils/mime-types';
+import { sum } from '@/utils/statistics';
 
 import { createStoredFile, nullIfMissing, storeFolder, writeWhole } from './opfs';
 
@@ -68,7 +69,7 @@ export const files: FileStore = {
 
   async usedBytes() {
     const stored = await Promise.all((await files.ids()).map(readStored));
-    return stored.reduce((sum, file) => sum + (file?.size ?? 0), 0);
+    return sum(stored.map((file) => file?.size ?? 0));
   },
 
   async retain(uri) {

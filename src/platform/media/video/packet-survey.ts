@@ -1,4 +1,9 @@
-import { EncodedPacketSink, type EncodedPacket, type InputTrack } from 'mediabunny';
+import {
+  EncodedPacketSink,
+  type EncodedPacket,
+  type InputTrack,
+  type PacketType,
+} from 'mediabunny';
 
 import { MB } from '@/constants/units';
 import { mean, sum } from '@/utils/statistics';
@@ -24,6 +29,8 @@ const WINDOW_S = 1.5;
 const UNINDEXED_BYTES = 5 * MB;
 /** One dropped frame doubles a gap, and cameras do drop frames; a still screen waits longer. */
 const STALL_GAPS = 2.5;
+
+const sizesOf = (packets: EncodedPacket[]) => packets.map(({ byteLength }) => byteLength);
 
 const quantile = (values: number[], share: number) =>
   [...values].sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
@@ -55,8 +62,7 @@ export async function surveyPackets(
       });
 
   const gaps: number[] = [];
-  const sizes = { key: [] as number[], delta: [] as number[] };
-  const deltas: EncodedPacket[] = [];
+  const seen: Record<PacketType, EncodedPacket[]> = { key: [], delta: [] };
   const leadingKeySizes: number[] = [];
   for (const { start, end } of windows) {
     const times: number[] = [];
@@ -71,16 +77,16 @@ export async function surveyPackets(
         if (packet.timestamp >= end + 0.5) break;
       } else if (packet.timestamp >= (first?.timestamp ?? start)) {
         times.push(packet.timestamp);
-        sizes[packet.type].push(packet.byteLength);
-        if (packet.type === 'delta') deltas.push(packet);
+        seen[packet.type].push(packet);
       }
     }
     times.sort((a, b) => a - b);
     times.forEach((time, at) => gaps.push((times[at + 1] ?? stop) - time));
   }
 
-  const allSizes = [...sizes.key, ...sizes.delta];
-  const keyRatio = mean([...leadingKeySizes, ...sizes.key]) / mean(sizes.delta);
+  const [keySizes, deltaSizes] = [sizesOf(seen.key), sizesOf(seen.delta)];
+  const allSizes = [...keySizes, ...deltaSizes];
+  const keyRatio = mean([...leadingKeySizes, ...keySizes]) / mean(deltaSizes);
   const seconds = sum(gaps) || video.durationS;
   const usual = quantile(gaps, 0.5);
   return {
@@ -89,6 +95,6 @@ export async function surveyPackets(
     stalledShare: sum(gaps.filter((gap) => gap > usual * STALL_GAPS)) / seconds,
     commonBytes: quantile(allSizes, 0.75),
     keyRatio: Number.isFinite(keyRatio) ? keyRatio : undefined,
-    paddingShare: await paddingShare(sink, deltas),
+    paddingShare: await paddingShare(sink, seen.delta),
   };
 }
